@@ -1,0 +1,24 @@
+import { syncClock } from './clockActions';
+import { createRuntime } from './createRuntime';
+import { reportFailure } from './runtimeActions';
+import { createStore } from './storage/createStore';
+
+/** Returns `{ services, store, runtime }`, the first argument of every action. */
+export function createApp(services) {
+  const runtime = createRuntime();
+
+  function publishUnreadableCount() {
+    store.flush();
+    runtime.setState({ unreadableCount: store.getUnreadableCount() });
+  }
+
+  const store = createStore(services.storage, {
+    onWriteError: error => reportFailure({ runtime }, 'storage', error),
+    // Reads happen during render, where writes and state updates are not allowed.
+    onUnreadableValue: () => Promise.resolve().then(publishUnreadableCount),
+  });
+  const app = { services, store, runtime };
+  syncClock(app);
+  publishUnreadableCount();
+  return app;
+}

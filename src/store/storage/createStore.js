@@ -1,0 +1,155 @@
+/**
+ * The one module that reads and writes storage. Tables load on first use.
+ *
+ * A change is `{ table, value }`, which replaces a table, or
+ * `{ table, localDate, rows }`, which replaces one day of a history table.
+ */
+import { FORMAT_VERSION } from './format';
+import { createQuarantine } from './quarantine';
+import { TABLES } from './tables';
+
+const JOURNAL_KEY = 'journal';
+
+export function createStore(storage, { onWriteError, onUnreadableValue }) {
+  const quarantine = createQuarantine(storage);
+  const contentsByTable = new Map();
+  const unsavedTables = new Set();
+  const listeners = new Set();
+  let hasJournal = false;
+
+  /** Brings storage up to date with memory, and throws if a write fails. */
+  function flush() {
+    quarantine.flush();
+    for (const table of unsavedTables) {
+      storage.set(table, contentsByTable.get(table).serialize());
+      unsavedTables.delete(table);
+    }
+    if (hasJournal) {
+      storage.remove(JOURNAL_KEY);
+      hasJournal = false;
+    }
+  }
+
+  function tryWrite(write) {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      onWriteError(error);
+      return false;
+    }
+  }
+
+  function loadTable(table) {
+    if (!contentsByTable.has(table)) {
+      const text = storage.getString(table);
+      const { create, parse } = TABLES[table];
+      contentsByTable.set(table, text === undefined ? create() : parse(text));
+    }
+    return contentsByTable.get(table);
+  }
+
+  /** Runs `query` on a table. If the table is unreadable, runs it on what is recoverable. */
+  function queryTable(table, query) {
+    try {
+      return query(loadTable(table));
+    } catch {
+      const text = storage.getString(table);
+      const latestText = contentsByTable.get(table)?.serialize() ?? text;
+      quarantine.add(table, text);
+      contentsByTable.set(table, TABLES[table].recover(latestText));
+      unsavedTables.add(table);
+      onUnreadableValue();
+      return query(contentsByTable.get(table));
+    }
+  }
+
+  const applyChange = ({ table, value, localDate, rows }) =>
+    localDate === undefined
+      ? TABLES[table].create(value)
+      : queryTable(table, contents => contents.replaceDay(localDate, rows));
+
+  function stageChange(change) {
+    contentsByTable.set(change.table, applyChange(change));
+    unsavedTables.add(change.table);
+  }
+
+  function writeChange(change) {
+    const contents = applyChange(change);
+    flush();
+    storage.set(change.table, contents.serialize());
+    contentsByTable.set(change.table, contents);
+  }
+
+  /** The journal write is the commit point: after a crash, the next launch replays it. */
+  function writeJournaledChanges(changes) {
+    flush();
+    storage.set(
+      JOURNAL_KEY,
+      JSON.stringify({ version: FORMAT_VERSION, data: changes }),
+    );
+    hasJournal = true;
+    changes.forEach(stageChange);
+    tryWrite(flush);
+  }
+
+  function replayJournal() {
+    const text = storage.getString(JOURNAL_KEY);
+    if (text === undefined) {
+      return;
+    }
+    hasJournal = true;
+    try {
+      JSON.parse(text).data.forEach(stageChange);
+    } catch {
+      quarantine.add(JOURNAL_KEY, text);
+      onUnreadableValue();
+    }
+    tryWrite(flush);
+  }
+
+  /** Saves all of `changes` or none, and returns whether they were saved. */
+  function commit(...changes) {
+    const isSaved = tryWrite(() =>
+      changes.length === 1
+        ? writeChange(changes[0])
+        : writeJournaledChanges(changes),
+    );
+    if (isSaved) {
+      listeners.forEach(listener => listener(changes));
+    }
+    return isSaved;
+  }
+
+  /** Resets every table except `keptTable`, and removes every other key. */
+  function clearAllExcept(keptTable) {
+    const tables = Object.keys(TABLES).filter(table => table !== keptTable);
+    const removeKeys = () => {
+      const keys = storage.getAllKeys().filter(key => key !== keptTable);
+      keys.forEach(key => storage.remove(key));
+      storage.trim();
+    };
+    return commit(...tables.map(table => ({ table }))) && tryWrite(removeKeys);
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  replayJournal();
+
+  return {
+    read: table => queryTable(table, contents => contents.value),
+    readDay: (table, localDate) =>
+      queryTable(table, contents => contents.readDay(localDate)),
+    /** Returns rows from `startDate` on, oldest day first. The default is all rows. */
+    readHistory: (table, startDate = '') =>
+      queryTable(table, contents => contents.readSince(startDate)),
+    getUnreadableCount: quarantine.getCount,
+    flush: () => tryWrite(flush),
+    commit,
+    clearAllExcept,
+    subscribe,
+  };
+}
