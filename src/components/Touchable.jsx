@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+const DISABLED_STYLE = { opacity: 0.5 };
+
+/** The base of every control. It dips while a finger is down. */
+export const Touchable = ({
+  role = 'button',
+  label,
+  pressedScale = 0.97,
+  disabled,
+  style,
+  ...props
+}) => {
+  const [isPressed, setIsPressed] = useState(false);
+  const pressedStyle = { opacity: 0.8, transform: [{ scale: pressedScale }] };
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      delayPressIn={0}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={{
+        ...style,
+        ...(isPressed && pressedStyle),
+        ...(disabled && DISABLED_STYLE),
+      }}
+      {...props}
+    />
+  );
+};

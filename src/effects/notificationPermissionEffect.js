@@ -1,0 +1,44 @@
+import { reportFailure } from '../store/runtimeActions';
+import { updateSettings } from '../store/settingsActions';
+import { createSerialRunner } from '../utils/createSerialRunner';
+import { combineCleanups, watchRuntime, watchTables } from './subscriptions';
+
+const needsNotifications = ({ store }) =>
+  store.read('timer').status === 'running';
+
+const shouldPrompt = app =>
+  app.runtime.getState().isForeground &&
+  !app.store.read('settings').hasRequestedNotifications &&
+  needsNotifications(app);
+
+/** Tracks the permission, and prompts once, when a notification is first needed. */
+export function startNotificationPermissionEffect(app) {
+  const { notifier } = app.services;
+
+  async function refreshPermission() {
+    if (shouldPrompt(app)) {
+      await notifier.requestPermission();
+      app.runtime.setState({
+        notificationPermission: await notifier.getPermission(),
+      });
+      updateSettings(app, { hasRequestedNotifications: true });
+    } else {
+      app.runtime.setState({
+        notificationPermission: await notifier.getPermission(),
+      });
+    }
+  }
+
+  const { requestRun, waitUntilIdle } = createSerialRunner(
+    refreshPermission,
+    error => reportFailure(app, 'notifications', error),
+  );
+  requestRun();
+  return {
+    waitUntilIdle,
+    stop: combineCleanups(
+      watchRuntime(app, ['isForeground'], requestRun),
+      watchTables(app, ['timer'], () => shouldPrompt(app) && requestRun()),
+    ),
+  };
+}

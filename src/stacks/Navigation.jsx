@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { COLORS } from '../constants/theme';
+import { useApp } from '../context/appHooks';
+import { ErrorScreen } from '../screens/error/ErrorScreen';
+import { clearNavigationRequest } from '../store/runtimeActions';
+import { RootStack } from './RootStack';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.background },
+};
+
+export const Navigation = () => {
+  const app = useApp();
+  const navigationRef = useNavigationContainerRef();
+
+  const openRequestedRoute = useCallback(() => {
+    const request = app.runtime.getState().navigationRequest;
+    if (request !== null && navigationRef.isReady()) {
+      clearNavigationRequest(app);
+      navigationRef.navigate(request.route, request.params, { pop: true });
+    }
+  }, [app, navigationRef]);
+
+  useEffect(
+    () => app.runtime.subscribe(openRequestedRoute),
+    [app, openRequestedRoute],
+  );
+
+  const hideSplash = () => app.services.splash.hide();
+  const handleReady = () => {
+    hideSplash();
+    openRequestedRoute();
+  };
+
+  return (
+    <ErrorBoundary FallbackComponent={ErrorScreen} onError={hideSplash}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={THEME}
+        documentTitle={{ enabled: false }}
+        onReady={handleReady}
+      >
+        <RootStack />
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+};
