@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import '../global.css';
+import { startApp } from '../src/startApp';
+import { createBrowserServices } from './createBrowserServices';
+import { ControlPanel } from './panel/ControlPanel';
+import { LockScreen } from './panel/LockScreen';
+import './preview.css';
+
+const services = createBrowserServices(
+  new URLSearchParams(window.location.search),
+);
+
+// End-to-end tests and benchmarks drive the stand-ins through this handle.
+window.standIns = services;
+performance.mark('app-launch');
+
+createRoot(document.getElementById('app')).render(
+  <>
+    <App app={startApp(services)} />
+    <LockScreen services={services} />
+  </>,
+);
+createRoot(document.getElementById('panel')).render(
+  <ControlPanel services={services} />,
+);

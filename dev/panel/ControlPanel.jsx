@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+import { ClockSection } from './ClockSection';
+import { DeviceSection } from './DeviceSection';
+import { NotificationSection } from './NotificationSection';
+
+// Equal to the breakpoint in preview.css.
+const MIN_WINDOW_WIDTH = 1040;
+
+const SECTIONS = [ClockSection, DeviceSection, NotificationSection];
+
+export const ControlPanel = ({ services }) => {
+  const { width } = useWindowDimensions();
+  return (
+    width >= MIN_WINDOW_WIDTH &&
+    SECTIONS.map((PanelSection, index) => (
+      <PanelSection key={index} services={services} />
+    ))
+  );
+};

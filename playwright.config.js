@@ -1,0 +1,48 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./scripts/findChromium');
+
+const BUILD_PORT = Number(process.env.E2E_PORT ?? 4173);
+const DEV_SERVER_PORT = BUILD_PORT + 1;
+
+const getUrl = port => `http://127.0.0.1:${port}`;
+const defineServer = (command, port) => ({
+  command,
+  url: getUrl(port),
+  env: { PORT: String(port) },
+  timeout: 300000,
+});
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20000,
+  },
+  projects: [
+    {
+      name: 'build',
+      testIgnore: 'preview.spec.js',
+      use: { baseURL: getUrl(BUILD_PORT) },
+    },
+    {
+      name: 'dev',
+      testMatch: 'preview.spec.js',
+      use: { baseURL: getUrl(DEV_SERVER_PORT) },
+    },
+  ],
+  webServer: [
+    defineServer(
+      'npx vite build --logLevel warn && npx vite preview',
+      BUILD_PORT,
+    ),
+    defineServer('npm run dev', DEV_SERVER_PORT),
+  ],
+});
