@@ -25,6 +25,8 @@ module.exports = {
   env: { es2021: true },
   ignorePatterns: ['build/', 'coverage/', 'test-results/'],
   rules: {
+    // A habit's weekdays are a bitmask.
+    'no-bitwise': 'off',
     'no-undef': 'error',
     'react/react-in-jsx-scope': 'off',
   },

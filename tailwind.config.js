@@ -1,4 +1,5 @@
 const { spacing } = require('tailwindcss/defaultTheme');
+const { MAX_CONTENT_WIDTH } = require('./src/constants/layout');
 const { COLORS, FONTS } = require('./src/constants/theme');
 
 // Only font sizes use rem. As on a phone, enlarging text leaves spacing as it is.
@@ -21,6 +22,7 @@ module.exports = {
       'sans-medium': [FONTS.medium],
       'sans-bold': [FONTS.bold],
     },
+    extend: { maxWidth: { content: `${MAX_CONTENT_WIDTH}px` } },
     borderRadius: {
       badge: '8px',
       tile: '12px',

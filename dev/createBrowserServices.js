@@ -1,28 +1,28 @@
+import { applyQuery } from './browser/applyQuery';
+import { connectFiles } from './browser/files';
+import { locale } from './browser/locale';
+import { createLocalStorageMap } from './browser/localStorageMap';
 import { createStandIns } from './standIns/createStandIns';
-import { createLocalStorageMap } from './standIns/localStorageMap';
+import { AdBanner, ads } from './views/AdBanner';
 import { LinearGradient } from './views/LinearGradient';
+import { TimePicker } from './views/TimePicker';
 
 const NOTIFICATION_POLL_MS = 250;
-
-function getLocalePreferences() {
-  const languageTag = navigator.language;
-  const { hour12 } = new Intl.DateTimeFormat(languageTag, {
-    hour: 'numeric',
-  }).resolvedOptions();
-  const { region } = new Intl.Locale(languageTag).maximize();
-  return { languageTag, region, uses24HourClock: !hour12 };
-}
+const SERVICE_LATENCY_MS = 700;
 
 /** Connects the stand-ins to the browser. `query` holds the page's URL parameters. */
 export function createBrowserServices(query) {
-  const isInMemory = query.has('history');
   const createEntries = prefix =>
-    isInMemory ? new Map() : createLocalStorageMap(prefix);
+    query.has('history') ? new Map() : createLocalStorageMap(prefix);
+  const appEntries = createEntries('ripen:');
   const standIns = createStandIns({
-    appEntries: createEntries('ripen:'),
+    appEntries,
     deviceEntries: createEntries('device:'),
+    latencyMs: SERVICE_LATENCY_MS,
   });
 
+  applyQuery(query, standIns, appEntries);
+  connectFiles(standIns.files);
   document.addEventListener('visibilitychange', () =>
     standIns.appState.state.setState({ isHidden: document.hidden }),
   );
@@ -30,7 +30,8 @@ export function createBrowserServices(query) {
 
   return {
     ...standIns,
-    locale: { getPreferences: getLocalePreferences },
-    views: { LinearGradient },
+    ads,
+    locale,
+    views: { AdBanner, LinearGradient, TimePicker },
   };
 }

@@ -3,6 +3,7 @@ import { App } from '../App';
 import '../global.css';
 import { startApp } from '../src/startApp';
 import { createBrowserServices } from './createBrowserServices';
+import { ConsentForm } from './panel/ConsentForm';
 import { ControlPanel } from './panel/ControlPanel';
 import { LockScreen } from './panel/LockScreen';
 import './preview.css';
@@ -18,6 +19,7 @@ performance.mark('app-launch');
 createRoot(document.getElementById('app')).render(
   <>
     <App app={startApp(services)} />
+    <ConsentForm services={services} />
     <LockScreen services={services} />
   </>,
 );

@@ -58,14 +58,14 @@ body {
 }
 #panel button,
 #panel select,
-.lock-screen button {
+.system-overlay button {
   @apply rounded-badge border border-border bg-inset px-3 py-1.5 font-sans-medium hover:border-muted;
 }
 #panel input {
   @apply h-5 w-5 accent-primary;
 }
 
-.lock-screen {
+.system-overlay {
   @apply absolute inset-0 flex flex-col items-center justify-center gap-6 bg-black p-5;
 }
 .notification {
@@ -76,4 +76,16 @@ body {
 }
 .notification a {
   @apply p-2 font-sans-bold capitalize text-primaryLight;
+}
+.ad-placeholder {
+  @apply flex h-14 items-center justify-center rounded-badge bg-inset text-muted;
+}
+.time-picker {
+  @apply h-11 rounded-tile bg-inset px-3 font-sans-bold text-[16px];
+}
+.widget {
+  @apply flex w-full items-center justify-between rounded-card bg-card p-4;
+}
+.widget strong {
+  @apply block font-sans-bold text-[24px] font-normal tabular-nums text-text;
 }

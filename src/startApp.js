@@ -5,7 +5,7 @@ import { handleNotificationAction } from './store/notificationActions';
 
 /**
  * Opens the store and starts the effects. It needs no mounted screen, so notification
- * buttons work with the app closed. src/services/README.md describes `services`.
+ * buttons work with the app closed. docs/architecture.md describes `services`.
  */
 export function startApp(services) {
   const app = createApp(services);

@@ -2,11 +2,19 @@ import { useWindowDimensions } from 'react-native';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
+import { ServiceSection } from './ServiceSection';
+import { WidgetSection } from './WidgetSection';
 
 // Equal to the breakpoint in preview.css.
 const MIN_WINDOW_WIDTH = 1040;
 
-const SECTIONS = [ClockSection, DeviceSection, NotificationSection];
+const SECTIONS = [
+  ClockSection,
+  DeviceSection,
+  NotificationSection,
+  WidgetSection,
+  ServiceSection,
+];
 
 export const ControlPanel = ({ services }) => {
   const { width } = useWindowDimensions();

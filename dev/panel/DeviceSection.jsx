@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
+import { HISTORY_NAMES } from '../sampleData/generateHistory';
 import { Section, StateSelect } from './controls';
 
 function reinstallApp() {
   localStorage.clear();
-  window.location.reload();
+  window.location.assign('/');
 }
 
 export const DeviceSection = ({ services: { appState, storage } }) => {
@@ -15,6 +16,14 @@ export const DeviceSection = ({ services: { appState, storage } }) => {
       </button>
       <button onClick={() => window.location.reload()}>Relaunch app</button>
       <button onClick={reinstallApp}>Fresh install</button>
+      {HISTORY_NAMES.map(name => (
+        <button
+          key={name}
+          onClick={() => window.location.assign(`/?history=${name}`)}
+        >
+          Load {name} data
+        </button>
+      ))}
       <StateSelect
         label="Storage writes"
         state={storage.state}

@@ -5,7 +5,7 @@ export const LockScreen = ({ services }) => {
   const isLocked = useStore(services.appState.state, state => state.isLocked);
   return (
     isLocked && (
-      <div className="lock-screen">
+      <div className="system-overlay">
         <NotificationTray services={services} />
         <button onClick={() => services.appState.setLocked(false)}>
           Unlock

@@ -32,7 +32,7 @@ export const StateSelect = ({ label, state, field, options, onChange }) => {
   const labels = Object.keys(options);
   const handleChange = event => {
     state.setState({ [field]: options[event.target.value] });
-    onChange?.();
+    onChange?.(options[event.target.value]);
   };
   return (
     <label>

@@ -56,3 +56,8 @@ export const SectionLabel = ({ className = '', ...props }) => (
     {...props}
   />
 );
+
+/** The label above a group of cards or rows. */
+export const GroupLabel = props => (
+  <SectionLabel className="mt-2 px-1" {...props} />
+);

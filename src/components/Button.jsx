@@ -1,17 +1,17 @@
-import { ActivityIndicator } from 'react-native';
 import { COLORS } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { className: 'min-h-[52px] bg-primary', color: COLORS.onAccent },
+  primary: { classes: 'min-h-[52px] bg-primary', color: COLORS.onAccent },
   secondary: {
-    className: 'min-h-12 border border-border bg-inset',
+    classes: 'min-h-12 border border-border bg-inset',
     color: COLORS.text,
   },
-  danger: { className: 'min-h-12 bg-dangerSurface', color: COLORS.danger },
-  link: { className: 'min-h-11', color: COLORS.primaryLight, textSize: 'sm' },
+  danger: { classes: 'min-h-12 bg-dangerSurface', color: COLORS.danger },
+  link: { classes: 'min-h-11', color: COLORS.primaryLight, textSize: 'sm' },
 };
 
 export const Button = ({
@@ -20,18 +20,19 @@ export const Button = ({
   variant = 'primary',
   isBusy,
   disabled,
-  onPress,
+  className = '',
+  ...props
 }) => {
-  const { className, color, textSize } = VARIANTS[variant];
+  const { classes, color, textSize } = VARIANTS[variant];
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-toast px-4 py-2 ${className}`}
+      {...props}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-toast px-4 py-2 ${classes} ${className}`}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={color} />}
+      {isBusy && <Spinner color={color} />}
       {icon && !isBusy && <Icon name={icon} size={16} color={color} />}
       <AppText
         size={textSize}

@@ -1,13 +1,15 @@
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-export const IconButton = ({ label, icon, color, ...props }) => (
+export const IconButton = ({ label, icon, color, isBusy, ...props }) => (
   <Touchable
     label={label}
+    aria-busy={isBusy}
     pressedScale={0.92}
     className="h-11 w-11 items-center justify-center rounded-full border border-border bg-card/70"
     {...props}
   >
-    <Icon name={icon} color={color} />
+    {isBusy ? <Spinner /> : <Icon name={icon} color={color} />}
   </Touchable>
 );

@@ -1,11 +1,11 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { SectionLabel } from './AppText';
+import { GroupLabel } from './AppText';
 
 /** A rounded group of ListRows with separators, under an optional label. */
 export const ListGroup = ({ label, children }) => (
   <View className="gap-2">
-    {label && <SectionLabel className="mt-2 px-1">{label}</SectionLabel>}
+    {label && <GroupLabel>{label}</GroupLabel>}
     <View className="overflow-hidden rounded-group border border-border/50 bg-card">
       {Children.toArray(children).map((child, index) => (
         <View

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { COLORS } from '../constants/theme';
 import { AppText, MutedText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-1.5';
@@ -15,6 +16,7 @@ export const ListRow = ({
   value,
   color,
   control,
+  isBusy,
   onPress,
 }) => {
   const content = (
@@ -37,12 +39,17 @@ export const ListRow = ({
   }
   return (
     <Touchable
-      pressedScale={1}
+      aria-busy={isBusy}
+      pressedScale={0.98}
       onPress={onPress}
-      className={`${ROW_CLASSES} active:bg-inset`}
+      className={ROW_CLASSES}
     >
       {content}
-      <Icon name="chevronRight" size={12} color={COLORS.muted} />
+      {isBusy ? (
+        <Spinner />
+      ) : (
+        <Icon name="chevronRight" size={12} color={COLORS.muted} />
+      )}
     </Touchable>
   );
 };

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** Links to system settings while alerts are blocked or inexact. */
-export const PermissionBanner = () => {
+export const PermissionBanner = ({ className = '' }) => {
   const { t } = useTranslation();
   const app = useApp();
   const permission = useRuntime(state => state.notificationPermission);
@@ -23,7 +23,7 @@ export const PermissionBanner = () => {
     <Touchable
       role="link"
       onPress={openSettings}
-      className="min-h-[52px] flex-row items-center gap-3 rounded-control bg-amber/10 px-4 py-1.5"
+      className={`min-h-[52px] flex-row items-center gap-3 rounded-control bg-amber/10 px-4 py-1.5 ${className}`}
     >
       <Icon name="bellOff" size={16} color={COLORS.amber} />
       <AppText size="sm" className="flex-1">

@@ -1,5 +1,10 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { MIN_EDGE_INSET, TAB_BAR_HEIGHT } from '../constants/layout';
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_EDGE_INSET,
+  SCREEN_GUTTER,
+  TAB_BAR_HEIGHT,
+} from '../constants/layout';
 import { GRADIENTS } from '../constants/theme';
 import { Blackout } from './Blackout';
 import { Gradient } from './Gradient';
@@ -8,9 +13,9 @@ import { useEdgeInsets } from './layoutHooks';
 
 const COLUMN_STYLE = {
   width: '100%',
-  maxWidth: 640,
+  maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
-  paddingHorizontal: 20,
+  paddingHorizontal: SCREEN_GUTTER,
   paddingTop: 6,
 };
 
@@ -66,7 +71,13 @@ export const Screen = ({
           <ScrollView {...scrollProps}>{children}</ScrollView>
         )}
         {footer && (
-          <View style={{ ...COLUMN_STYLE, paddingBottom: bottomInset }}>
+          <View
+            style={{
+              ...COLUMN_STYLE,
+              gap: COLUMN_STYLE.paddingTop,
+              paddingBottom: bottomInset,
+            }}
+          >
             {footer}
           </View>
         )}

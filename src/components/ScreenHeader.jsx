@@ -9,7 +9,7 @@ export const ScreenHeader = ({ kind, title, subtitle, actions }) => {
   const navigation = useNavigation();
   const goBack = () => navigation.goBack();
   return (
-    <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center px-5 pb-2">
+    <View className="w-full max-w-content flex-row items-center gap-3 self-center px-5 pb-2">
       {kind === 'pushed' && (
         <IconButton label={t('common.back')} icon="back" onPress={goBack} />
       )}

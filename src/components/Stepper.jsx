@@ -5,9 +5,16 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useLiveRegion } from './useLiveRegion';
 
-export const Stepper = ({ label, value, min, max, onChange }) => {
+export const Stepper = ({
+  label,
+  value,
+  min,
+  max,
+  formatValue = String,
+  onChange,
+}) => {
   const { t } = useTranslation();
-  const liveRegionProps = useLiveRegion(String(value));
+  const liveRegionProps = useLiveRegion(formatValue(value));
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -18,12 +25,12 @@ export const Stepper = ({ label, value, min, max, onChange }) => {
         onPress={() => onChange(value - 1)}
       />
       <AppText
-        size="lg"
+        size={18}
         weight="bold"
-        className="min-w-10 text-center"
+        className="min-w-10 px-2 text-center"
         {...liveRegionProps}
       >
-        {value}
+        {formatValue(value)}
       </AppText>
       <IconButton
         label={t('common.increase', { label })}

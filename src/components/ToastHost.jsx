@@ -46,7 +46,7 @@ const ToastCard = ({
     onUndo();
   };
   return (
-    <View className="w-full max-w-[640px] px-4">
+    <View className="w-full max-w-content px-4">
       <View
         role="alert"
         {...liveRegionProps}

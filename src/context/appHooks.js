@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { getTier } from '../rules/entitlement';
 
 export const AppContext = createContext(null);
 
@@ -24,6 +25,11 @@ export const useToday = () => useRuntime(state => state.today);
 
 export const useIsTimerRunning = () =>
   useStored(store => store.read('timer').status === 'running');
+
+export function useTier() {
+  const entitlement = useTable('entitlement');
+  return useRuntime(state => getTier(entitlement, state.now));
+}
 
 const skipSubscription = () => () => {};
 

@@ -1,10 +1,12 @@
+import { listRemindedHabits } from '../rules/reminders';
 import { reportFailure } from '../store/runtimeActions';
 import { updateSettings } from '../store/settingsActions';
 import { createSerialRunner } from '../utils/createSerialRunner';
 import { combineCleanups, watchRuntime, watchTables } from './subscriptions';
 
 const needsNotifications = ({ store }) =>
-  store.read('timer').status === 'running';
+  store.read('timer').status === 'running' ||
+  listRemindedHabits(store.read('habits'), store.read('settings')).length > 0;
 
 const shouldPrompt = app =>
   app.runtime.getState().isForeground &&
@@ -38,7 +40,11 @@ export function startNotificationPermissionEffect(app) {
     waitUntilIdle,
     stop: combineCleanups(
       watchRuntime(app, ['isForeground'], requestRun),
-      watchTables(app, ['timer'], () => shouldPrompt(app) && requestRun()),
+      watchTables(
+        app,
+        ['timer', 'habits', 'settings'],
+        () => shouldPrompt(app) && requestRun(),
+      ),
     ),
   };
 }

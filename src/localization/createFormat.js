@@ -5,6 +5,7 @@ import {
   minutesInHour,
 } from 'date-fns/constants';
 import { getWeekStartByRegion } from 'weekstart';
+import { getPercent } from '../rules/rates';
 import i18n from './i18n';
 
 /** 1970-01-05, the first Monday of the epoch. */
@@ -33,6 +34,11 @@ function formatDuration(totalMinutes) {
         minutes: String(minutes).padStart(2, '0'),
       });
 }
+
+const formatPercent = percent =>
+  percent === null
+    ? i18n.t('common.noValue')
+    : i18n.t('common.percent', { percent });
 
 /**
  * Returns formatters for the device's locale. Their arguments are day numbers and
@@ -78,5 +84,7 @@ export function createFormat({ languageTag, region, uses24HourClock }) {
     formatHourRange: (startHour, endHour) =>
       `${formatHour(startHour)}–${formatHour(endHour)}`,
     formatDuration,
+    formatPercent,
+    formatRate: completion => formatPercent(getPercent(completion)),
   };
 }

@@ -3,6 +3,8 @@
  * and a `dayNumber` is the same date as a count of days since 1970-01-01.
  */
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 const EPOCH_WEEKDAY = 3;
 
@@ -38,3 +40,12 @@ export const listDays = (lastDay, dayCount) =>
 
 /** Returns the first localDate of the `dayCount` days that end at `today`. */
 export const getRangeStart = (today, dayCount) => addDays(today, 1 - dayCount);
+
+export const getDayOfMonth = dayNumber =>
+  new Date(dayNumber * millisecondsInDay).getUTCDate();
+
+export const getMonthStart = dayNumber =>
+  dayNumber - getDayOfMonth(dayNumber) + 1;
+
+/** Whether a well-formed localDate exists, which 2026-02-30 does not. */
+export const isRealDate = localDate => isValid(parseISO(localDate));

@@ -92,3 +92,16 @@ export function toMinuteOfDay(clockText) {
   const [hours, minutes] = clockText.split(':').map(Number);
   return hours * minutesInHour + minutes;
 }
+
+/** Rewrites an ISO timestamp in a fixed offset, as in 2026-01-05T10:25:00+01:00. */
+export function toOffsetTimestamp(timestamp, utcOffsetMin) {
+  const wallClock = toIsoTimestamp(
+    Date.parse(timestamp) + utcOffsetMin * millisecondsInMinute,
+  );
+  const sign = utcOffsetMin < 0 ? '-' : '+';
+  return (
+    wallClock.slice(0, -'.000Z'.length) +
+    sign +
+    toClockText(Math.abs(utcOffsetMin))
+  );
+}

@@ -8,6 +8,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { COLORS } from '../constants/theme';
 import { useApp } from '../context/appHooks';
 import { ErrorScreen } from '../screens/error/ErrorScreen';
+import { handleDeepLink } from '../store/linkActions';
 import { clearNavigationRequest } from '../store/runtimeActions';
 import { RootStack } from './RootStack';
 
@@ -31,6 +32,11 @@ export const Navigation = () => {
   useEffect(
     () => app.runtime.subscribe(openRequestedRoute),
     [app, openRequestedRoute],
+  );
+
+  useEffect(
+    () => app.services.links.subscribe(url => handleDeepLink(app, url)),
+    [app],
   );
 
   const hideSplash = () => app.services.splash.hide();

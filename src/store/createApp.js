@@ -1,9 +1,10 @@
+import { createCheckIndexReader } from './checkIndex';
 import { syncClock } from './clockActions';
 import { createRuntime } from './createRuntime';
 import { reportFailure } from './runtimeActions';
 import { createStore } from './storage/createStore';
 
-/** Returns `{ services, store, runtime }`, the first argument of every action. */
+/** Returns the `app` object, which is the first argument of every action. */
 export function createApp(services) {
   const runtime = createRuntime();
 
@@ -17,7 +18,12 @@ export function createApp(services) {
     // Reads happen during render, where writes and state updates are not allowed.
     onUnreadableValue: () => Promise.resolve().then(publishUnreadableCount),
   });
-  const app = { services, store, runtime };
+  const app = {
+    services,
+    store,
+    runtime,
+    readCheckIndex: createCheckIndexReader(store),
+  };
   syncClock(app);
   publishUnreadableCount();
   return app;

@@ -9,7 +9,10 @@ export const createRuntime = () =>
     today: null,
 
     isForeground: false,
+    isOnline: false,
     notificationPermission: null,
+    consent: null,
+    insightRequest: null,
     unreadableCount: 0,
 
     // Events. Each occurrence is a new object, so that subscribers see it.

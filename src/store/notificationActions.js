@@ -1,9 +1,19 @@
+import { parseReminderId, REMINDER_ID_PREFIX } from '../rules/reminders';
+import { findRow } from '../utils/rows';
 import { syncClock } from './clockActions';
-import { requestTab } from './runtimeActions';
+import { setHabitChecked } from './habitCheckActions';
+import { requestNavigation, requestTab } from './runtimeActions';
 import { pauseTimer, resumeTimer } from './timerActions';
 
-/** Handles a tap on a notification (`actionId` is 'open') or on one of its buttons. */
-export function handleNotificationAction(app, { actionId }) {
+function handleReminderAction(app, { habitId, localDate }, actionId) {
+  if (actionId === 'done') {
+    setHabitChecked(app, { habitId, localDate, isChecked: true });
+  } else if (findRow(app.store.read('habits'), habitId)) {
+    requestNavigation(app, 'HabitDetail', { habitId });
+  }
+}
+
+function handleTimerAction(app, actionId) {
   if (actionId === 'pause') {
     pauseTimer(app);
   } else if (actionId === 'resume') {
@@ -11,5 +21,14 @@ export function handleNotificationAction(app, { actionId }) {
   } else {
     syncClock(app);
     requestTab(app, 'Timer');
+  }
+}
+
+/** Handles a tap on a notification (`actionId` is 'open') or on one of its buttons. */
+export function handleNotificationAction(app, { id, actionId }) {
+  if (id.startsWith(REMINDER_ID_PREFIX)) {
+    handleReminderAction(app, parseReminderId(id), actionId);
+  } else {
+    handleTimerAction(app, actionId);
   }
 }

@@ -2,36 +2,41 @@ import { v4 as createId } from 'uuid';
 import { suggestAccent } from '../rules/accents';
 import { normalizeName } from '../rules/names';
 import { findTagByName, getTagNameError } from '../rules/tags';
-import { findRow, updateRow } from '../utils/rows';
+import { isBlockActive } from '../rules/timer';
+import { upsertRow } from '../utils/rows';
 
-/**
- * Creates a tag, or updates the one with `fields.id`.
- * Returns the saved tag, or null if the name is invalid or the write failed.
- */
-export function saveTag({ store }, fields) {
+export const createTagDraft = ({ store }) => ({
+  id: createId(),
+  name: '',
+  billable: false,
+  color: suggestAccent(store.read('tags')),
+  archived: false,
+});
+
+/** Returns false if the name is invalid or the write failed. */
+export function saveTag({ store }, tag) {
   const tags = store.read('tags');
-  if (getTagNameError(fields, tags) !== null) {
-    return null;
+  if (getTagNameError(tag, tags) !== null) {
+    return false;
   }
-  const tag = {
-    id: createId(),
-    billable: false,
-    color: suggestAccent(tags),
-    archived: false,
-    ...fields,
-    name: normalizeName(fields.name),
-  };
-  const value = findRow(tags, tag.id)
-    ? updateRow(tags, tag.id, tag)
-    : [...tags, tag];
-  return store.commit({ table: 'tags', value }) ? tag : null;
+  const changes = [
+    {
+      table: 'tags',
+      value: upsertRow(tags, { ...tag, name: normalizeName(tag.name) }),
+    },
+  ];
+  const timer = store.read('timer');
+  if (tag.archived && timer.tagId === tag.id && !isBlockActive(timer)) {
+    changes.push({ table: 'timer', value: { ...timer, tagId: null } });
+  }
+  return store.commit(...changes);
 }
 
-/** Returns the active tag with `name`, which is created or unarchived as needed. */
+/** Returns the id of the tag with `name`, created or unarchived as needed, or null on failure. */
 export function ensureTag(app, name) {
-  const existingTag = findTagByName(app.store.read('tags'), name);
-  return saveTag(
-    app,
-    existingTag ? { ...existingTag, archived: false } : { name },
-  );
+  const tag = findTagByName(app.store.read('tags'), name) ?? {
+    ...createTagDraft(app),
+    name,
+  };
+  return saveTag(app, { ...tag, archived: false }) ? tag.id : null;
 }

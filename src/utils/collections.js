@@ -20,3 +20,10 @@ export const sumValues = values => sumBy(values, value => value);
 /** Returns [0, 1, ..., length - 1]. */
 export const listIndexes = length =>
   Array.from({ length }, (_, index) => index);
+
+/** Returns the first item with the highest value, or undefined if there is none. */
+export const maxBy = (items, getValue) =>
+  items.reduce(
+    (best, item) => (getValue(item) > getValue(best) ? item : best),
+    items[0],
+  );

@@ -9,7 +9,7 @@ test('the development server runs a block to its end from the control panel', as
   await app.findControl('Start').click({ timeout: 90000 });
   await app.tapControl('Lock screen');
   await app.tapControl('+25 min');
-  await expect(app.page.locator('.lock-screen')).toContainText(
+  await expect(app.page.locator('.system-overlay')).toContainText(
     'Focus block complete',
   );
   await app.tapControl('Relaunch app');

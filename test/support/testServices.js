@@ -7,5 +7,9 @@ export const TEST_SERVICES = {
       uses24HourClock: true,
     }),
   },
-  views: { LinearGradient: 'LinearGradient' },
+  views: {
+    AdBanner: 'AdBanner',
+    LinearGradient: 'LinearGradient',
+    TimePicker: 'TimePicker',
+  },
 };

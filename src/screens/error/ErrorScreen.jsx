@@ -8,7 +8,7 @@ export const ErrorScreen = ({ resetErrorBoundary }) => {
   return (
     <ScrollView
       className="bg-background"
-      contentContainerClassName="w-full max-w-[640px] grow justify-center self-center px-5 py-16"
+      contentContainerClassName="w-full max-w-content grow justify-center self-center px-5 py-16"
     >
       <EmptyState
         icon="warning"

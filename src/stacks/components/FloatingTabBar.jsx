@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useEdgeInsets } from '../../components/layoutHooks';
 import { TAB_BAR_HEIGHT } from '../../constants/layout';
-import { COLORS } from '../../constants/theme';
+import { addOpacity, COLORS } from '../../constants/theme';
 
 const TAB_ICONS = {
   Timer: 'timer',
@@ -15,18 +15,23 @@ const TAB_ICONS = {
   Insights: 'lightbulb',
 };
 
+const BAR_STYLE = {
+  height: TAB_BAR_HEIGHT,
+  boxShadow: `0 4px 24px 6px ${addOpacity(COLORS.black, 0.4)}`,
+};
+
 export const FloatingTabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const insets = useEdgeInsets();
   return (
     <View
-      className="absolute w-full max-w-[640px] self-center px-4"
+      className="absolute w-full max-w-content self-center px-4"
       style={{ bottom: insets.bottom }}
     >
       <View
         role="tablist"
         className="flex-row rounded-full border border-border bg-card px-2"
-        style={{ height: TAB_BAR_HEIGHT }}
+        style={BAR_STYLE}
       >
         <Blackout borderRadius={TAB_BAR_HEIGHT / 2} />
         {state.routes.map((route, index) => {

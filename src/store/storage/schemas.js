@@ -10,36 +10,41 @@ const defineInteger = (min, max) =>
 const id = v.pipe(v.string(), v.nonEmpty());
 const count = defineInteger(0, Number.MAX_SAFE_INTEGER);
 const epochMs = count;
-const localDate = v.pipe(v.string(), v.isoDate());
-const timestamp = v.pipe(v.string(), v.isoTimestamp());
+export const localDate = v.pipe(v.string(), v.isoDate());
+const timestamp = v.pipe(
+  v.string(),
+  v.check(text => Date.parse(text) >= 0, 'Expected an ISO timestamp'),
+);
 const name = v.pipe(v.string(), v.nonEmpty());
 const color = v.picklist(ACCENT_NAMES);
 const phase = v.picklist(['focus', 'short', 'long']);
 const pauses = v.array(v.object({ afterMs: count, durationMs: count }));
 
+export const timerFieldsSchema = v.object({
+  phase,
+  status: v.picklist(['idle', 'running', 'paused', 'finished']),
+  endsAt: v.nullable(epochMs),
+  remainingMs: count,
+  plannedMin: defineInteger(1, 60),
+  focusCountInCycle: count,
+  tagId: v.nullable(id),
+  soundId: v.nullable(id),
+  block: v.nullable(
+    v.object({
+      id,
+      startedAt: epochMs,
+      timeZone: v.string(),
+      pausedAt: v.nullable(epochMs),
+      pauses,
+    }),
+  ),
+  chosenFocusMin: v.nullable(v.picklist(FOCUS_LENGTHS_MIN)),
+  completedMin: v.nullable(count),
+  idleSince: v.nullable(epochMs),
+});
+
 export const timerSchema = v.pipe(
-  v.object({
-    phase,
-    status: v.picklist(['idle', 'running', 'paused', 'finished']),
-    endsAt: v.nullable(epochMs),
-    remainingMs: count,
-    plannedMin: defineInteger(1, 60),
-    focusCountInCycle: count,
-    tagId: v.nullable(id),
-    soundId: v.nullable(id),
-    block: v.nullable(
-      v.object({
-        id,
-        startedAt: epochMs,
-        timeZone: v.string(),
-        pausedAt: v.nullable(epochMs),
-        pauses,
-      }),
-    ),
-    chosenFocusMin: v.nullable(v.picklist(FOCUS_LENGTHS_MIN)),
-    completedMin: v.nullable(count),
-    idleSince: v.nullable(epochMs),
-  }),
+  timerFieldsSchema,
   v.check(
     timer => (timer.endsAt !== null) === (timer.status === 'running'),
     'endsAt must be set exactly when status is running',

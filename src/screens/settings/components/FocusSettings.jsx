@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -18,6 +19,8 @@ export const FocusSettings = () => {
   const { t } = useTranslation();
   const app = useApp();
   const settings = useTable('settings');
+  const navigation = useNavigation();
+  const activeTags = useTable('tags').filter(tag => !tag.archived);
   return (
     <ListGroup label={t('settings.focus')}>
       <ListRow
@@ -47,6 +50,12 @@ export const FocusSettings = () => {
         values={LONG_BREAK_INTERVALS}
         getLabel={count => t('settings.blocks', { count })}
         onChange={longBreakEvery => updateSettings(app, { longBreakEvery })}
+      />
+      <ListRow
+        icon="tag"
+        title={t('tags.title')}
+        value={activeTags.length}
+        onPress={() => navigation.navigate('Tags')}
       />
     </ListGroup>
   );

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getRingAccent } from '../timerAccents';
+import { getRingAccent } from '../../../constants/timerAccents';
 import { Celebration } from './Celebration';
 import { Countdown } from './Countdown';
 import { DialFace } from './DialFace';

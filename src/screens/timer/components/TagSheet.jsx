@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { TagOptions } from '../../../components/TagOptions';
 import { TextField } from '../../../components/TextField';
+import { useNameField } from '../../../components/useNameField';
 import { COLORS } from '../../../constants/theme';
 import { useApp } from '../../../context/appHooks';
 import { getNameError } from '../../../rules/names';
@@ -15,8 +16,10 @@ export const TagSheet = ({ tagId, onClose }) => {
   const { t } = useTranslation();
   const app = useApp();
   const [name, setName] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const nameError = wasSubmitted && getNameError(name, MAX_TAG_NAME_LENGTH);
+  const { nameFieldProps, revealNameError } = useNameField(
+    getNameError(name, MAX_TAG_NAME_LENGTH),
+    MAX_TAG_NAME_LENGTH,
+  );
 
   const handleSelect = nextTagId => {
     if (selectTag(app, nextTagId)) {
@@ -25,23 +28,21 @@ export const TagSheet = ({ tagId, onClose }) => {
   };
 
   const handleAdd = () => {
-    setWasSubmitted(true);
-    const tag = ensureTag(app, name);
-    if (tag !== null) {
-      handleSelect(tag.id);
+    revealNameError();
+    const newTagId = ensureTag(app, name);
+    if (newTagId !== null) {
+      handleSelect(newTagId);
     }
   };
 
   const newTagField = (
     <TextField
+      {...nameFieldProps}
       label={t('tags.new')}
       aria-label={t('common.name')}
       placeholder={t('tags.placeholder')}
       value={name}
-      error={
-        nameError &&
-        t(`common.nameError.${nameError}`, { max: MAX_TAG_NAME_LENGTH })
-      }
+
       onChangeText={setName}
       onSubmitEditing={handleAdd}
       accessory={

@@ -14,7 +14,7 @@ import {
   startTimer,
   undoReset,
 } from '../../../store/timerActions';
-import { PHASE_ACCENTS } from '../timerAccents';
+import { PHASE_ACCENTS } from '../../../constants/timerAccents';
 import { RoundControl } from './RoundControl';
 
 function getPrimaryControl(timer) {

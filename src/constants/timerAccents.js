@@ -1,4 +1,4 @@
-import { ACCENTS } from '../../constants/theme';
+import { ACCENTS } from './theme';
 
 export const PHASE_ACCENTS = {
   focus: ACCENTS.green,
