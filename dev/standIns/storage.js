@@ -24,6 +24,10 @@ export function createStorage(entries) {
       countWrite(key);
       entries.delete(key);
     },
+    clearAll() {
+ countWrite('*');
+ [...entries.keys()].forEach(key => entries.delete(key));
+ },
     trim() {},
   };
 }

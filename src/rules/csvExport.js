@@ -2,6 +2,9 @@ import Papa from 'papaparse';
 import { getSessionMin, isFocus } from './sessions';
 import { toOffsetTimestamp } from './timeZones';
 
+// Papa's own pattern misses a formula that spans several lines.
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
 const indexById = rows => new Map(rows.map(row => [row.id, row]));
 
 const createCsvFile = (name, header, rows) => ({
@@ -10,7 +13,7 @@ const createCsvFile = (name, header, rows) => ({
   // Excel needs the byte order mark to read UTF-8.
   text:
     Papa.BYTE_ORDER_MARK +
-    Papa.unparse([header].concat(rows), { escapeFormulae: true }),
+    Papa.unparse([header].concat(rows), { escapeFormulae: FORMULA_PATTERN }),
 });
 
 export function buildSessionsCsv(sessions, tags) {

@@ -18,7 +18,7 @@ const MIN_PEAK_BLOCK_COUNT = 8;
 const MIN_PEAK_DAY_COUNT = 3;
 const MIN_GROUP_SIZE = 4;
 const MIN_PERFECT_DAY_COUNT = 7;
-const MAX_P_VALUE = 0.05;
+const MAX_P_VALUE = 0.01;
 
 /**
  * Each candidate has a `low` and a `high` completion. Returns the one whose gap is

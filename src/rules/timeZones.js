@@ -72,6 +72,9 @@ export function toEpochMs({ localDate, minuteOfDay }, timeZone) {
     wallClockMs + millisecondsInDay,
     timeZone,
   );
+  if (offsetBefore === offsetAfter) {
+    return applyOffset(offsetBefore);
+  }
   const validOffset = [offsetBefore, offsetAfter].find(
     offsetMin =>
       getUtcOffsetMin(applyOffset(offsetMin), timeZone) === offsetMin,

@@ -54,8 +54,8 @@ export const StatsScreen = ({ navigation }) => {
       ) : (
         <EmptyState
           icon="chart"
-          title={t('stats.empty.title')}
-          body={t('stats.empty.body', { count: dayCount })}
+          title={t('stats.empty.title', { count: dayCount })}
+          body={t('stats.empty.body')}
           actionLabel={t('stats.empty.action')}
           onAction={() => navigation.navigate('Timer')}
         />

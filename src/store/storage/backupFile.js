@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 import { isRealDate } from '../../rules/days';
+import { MAX_HABIT_NAME_LENGTH } from '../../rules/habits';
+import { getNameError } from '../../rules/names';
+import { MAX_TAG_NAME_LENGTH } from '../../rules/tags';
 import { FORMAT_VERSION } from './format';
 import * as schemas from './schemas';
 
@@ -21,6 +24,15 @@ const timerSchema = v.pick(schemas.timerFieldsSchema, [
   'tagId',
   'soundId',
 ]);
+
+const limitNameLength = (rowSchema, maxLength) =>
+  v.object({
+    ...rowSchema.entries,
+    name: v.pipe(
+      v.string(),
+      v.check(name => getNameError(name, maxLength) === null),
+    ),
+  });
 
 const defineRows = (rowSchema, getKey = row => row.id) =>
   v.pipe(
@@ -45,8 +57,10 @@ const backupSchema = v.object({
   data: v.object({
     settings: settingsSchema,
     timer: timerSchema,
-    tags: defineRows(schemas.tagSchema),
-    habits: defineRows(schemas.habitSchema),
+    tags: defineRows(limitNameLength(schemas.tagSchema, MAX_TAG_NAME_LENGTH)),
+    habits: defineRows(
+      limitNameLength(schemas.habitSchema, MAX_HABIT_NAME_LENGTH),
+    ),
     sessions: defineHistoryRows(schemas.sessionSchema),
     habitChecks: defineHistoryRows(
       schemas.habitCheckSchema,

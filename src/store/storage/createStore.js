@@ -108,6 +108,9 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
     tryWrite(flush);
   }
 
+  const notifyListeners = changes =>
+    listeners.forEach(listener => listener(changes));
+
   /** Saves all of `changes` or none, and returns whether they were saved. */
   function commit(...changes) {
     const isSaved = tryWrite(() =>
@@ -116,20 +119,25 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
         : writeJournaledChanges(changes),
     );
     if (isSaved) {
-      listeners.forEach(listener => listener(changes));
+      notifyListeners(changes);
     }
     return isSaved;
   }
 
-  /** Resets every table except `keptTable`, and removes every other key. */
+  /** Removes every key in one step, then writes `keptTable` back. It needs no free space. */
   function clearAllExcept(keptTable) {
-    const tables = Object.keys(TABLES).filter(table => table !== keptTable);
-    const removeKeys = () => {
-      const keys = storage.getAllKeys().filter(key => key !== keptTable);
-      keys.forEach(key => storage.remove(key));
-      storage.trim();
-    };
-    return commit(...tables.map(table => ({ table }))) && tryWrite(removeKeys);
+    const keptValue = queryTable(keptTable, contents => contents.value);
+    if (!tryWrite(() => storage.clearAll())) {
+      return false;
+    }
+    storage.trim();
+    quarantine.discardUnsaved();
+    contentsByTable.clear();
+    unsavedTables.clear();
+    stageChange({ table: keptTable, value: keptValue });
+    tryWrite(flush);
+    notifyListeners(Object.keys(TABLES).map(table => ({ table })));
+    return true;
   }
 
   function subscribe(listener) {

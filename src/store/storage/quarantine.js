@@ -25,5 +25,10 @@ export function createQuarantine(storage) {
     }
   }
 
-  return { add, flush, getCount: () => listKeys().length + unsavedTexts.size };
+  return {
+    add,
+    flush,
+    discardUnsaved: () => unsavedTexts.clear(),
+    getCount: () => listKeys().length + unsavedTexts.size,
+  };
 }

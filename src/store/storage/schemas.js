@@ -11,10 +11,7 @@ const id = v.pipe(v.string(), v.nonEmpty());
 const count = defineInteger(0, Number.MAX_SAFE_INTEGER);
 const epochMs = count;
 export const localDate = v.pipe(v.string(), v.isoDate());
-const timestamp = v.pipe(
-  v.string(),
-  v.check(text => Date.parse(text) >= 0, 'Expected an ISO timestamp'),
-);
+const timestamp = v.pipe(v.string(), v.isoTimestamp(), v.endsWith('Z'));
 const name = v.pipe(v.string(), v.nonEmpty());
 const color = v.picklist(ACCENT_NAMES);
 const phase = v.picklist(['focus', 'short', 'long']);
