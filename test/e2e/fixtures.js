@@ -24,6 +24,16 @@ function createDriver(page) {
       }, Date.parse(time));
       await page.goto(`/${query}`);
     },
+    async addHabit(name) {
+      await findControl('Add habit').click();
+      await findControl('Name', 'textbox').fill(name);
+      await findControl('Save').click();
+    },
+    async pickBackupFile(filePath) {
+      const chooser = page.waitForEvent('filechooser');
+      await findControl('Restore from a file').click();
+      await (await chooser).setFiles(filePath);
+    },
     /** Locks the screen, lets the time pass, and unlocks it. */
     lockForMinutes: minutes =>
       page.evaluate(durationMs => {

@@ -78,3 +78,18 @@ test('VoiceOver is told of a phase change, but not of the seconds', async () => 
   await act(() => phone.suspendFor(24 * MINUTE));
   expect(announce.mock.calls).toEqual([['Short break. 1 of 4 blocks done']]);
 });
+
+test('a running minute renders nothing on another tab', async () => {
+  await pressControl(phone, 'Habits', 'tab');
+  await act(() => phone.advanceTime(SECOND));
+  onRender.mockClear();
+  await runForOneMinute();
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test('a block is settled while another tab is open', async () => {
+  await pressControl(phone, 'Stats', 'tab');
+  phone.jumpClock(25 * MINUTE);
+  await act(() => phone.advanceTime(SECOND));
+  expect(screen.getByLabelText('Focused: 25m')).toBeOnTheScreen();
+});

@@ -1,4 +1,8 @@
-/** Runs the library's own JavaScript, validators included, over a mock of its native module. */
+import {
+  EVENT_EMITTER_METHODS,
+  installNativeModules,
+} from '../support/nativeModules';
+
 const NOW = Date.parse('2026-01-05T10:00:00Z');
 const END_ALERT = {
   kind: 'timerEnd',
@@ -7,14 +11,10 @@ const END_ALERT = {
 };
 
 function loadNotifier(platform) {
-  jest.resetModules();
   jest.useFakeTimers({ now: NOW });
-  const { Platform, TurboModuleRegistry } = require('react-native');
-  Platform.OS = platform;
   const nativeModule = {
     getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
+    ...EVENT_EMITTER_METHODS,
     createChannels: jest.fn().mockResolvedValue(),
     setNotificationCategories: jest.fn().mockResolvedValue(),
     createTriggerNotification: jest.fn().mockResolvedValue(),
@@ -22,12 +22,7 @@ function loadNotifier(platform) {
     getNotificationSettings: jest.fn(),
     getInitialNotification: jest.fn().mockResolvedValue(null),
   };
-  const getEnforcing = TurboModuleRegistry.getEnforcing;
-  jest
-    .spyOn(TurboModuleRegistry, 'getEnforcing')
-    .mockImplementation(name =>
-      name === 'NotifeeApiModule' ? nativeModule : getEnforcing(name),
-    );
+  installNativeModules(platform, { NotifeeApiModule: nativeModule });
   const library = require('react-native-notify-kit');
   return {
     ...require('../../src/services/phone/notifier'),

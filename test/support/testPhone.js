@@ -12,11 +12,13 @@ export function createPhone({
   time = '2026-01-05T10:00:00Z',
   timeZone = 'UTC',
   entries = [],
+  plan = 'free',
 } = {}) {
   jest.useFakeTimers({ now: new Date(time) });
   const appEntries = new Map(entries);
   const services = { ...createStandIns({ appEntries }), ...TEST_SERVICES };
   services.clock.state.setState({ timeZone });
+  services.billing.setPlan(plan);
 
   const phone = {
     services,
@@ -49,6 +51,11 @@ export function createPhone({
     async changeTimeZone(nextTimeZone) {
       services.clock.state.setState({ timeZone: nextTimeZone });
       await phone.advanceTime(SECOND);
+    },
+
+    async setOnline(isOnline) {
+      services.network.state.setState({ isOnline });
+      await phone.flushEffects();
     },
 
     async launchApp() {
