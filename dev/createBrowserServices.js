@@ -2,9 +2,11 @@ import { applyQuery } from './browser/applyQuery';
 import { connectFiles } from './browser/files';
 import { locale } from './browser/locale';
 import { createLocalStorageMap } from './browser/localStorageMap';
+import { createBrowserSound } from './browser/sound';
 import { createStandIns } from './standIns/createStandIns';
 import { AdBanner, ads } from './views/AdBanner';
 import { LinearGradient } from './views/LinearGradient';
+import { Slider } from './views/Slider';
 import { TimePicker } from './views/TimePicker';
 
 const NOTIFICATION_POLL_MS = 250;
@@ -32,6 +34,7 @@ export function createBrowserServices(query) {
     ...standIns,
     ads,
     locale,
-    views: { AdBanner, LinearGradient, TimePicker },
+    sound: createBrowserSound(standIns.clock),
+    views: { AdBanner, LinearGradient, Slider, TimePicker },
   };
 }

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import '../global.css';
 import { startApp } from '../src/startApp';
@@ -7,6 +8,9 @@ import { ConsentForm } from './panel/ConsentForm';
 import { ControlPanel } from './panel/ControlPanel';
 import { LockScreen } from './panel/LockScreen';
 import './preview.css';
+
+// Detaches inactive tabs, which is the default on a phone.
+enableScreens();
 
 const services = createBrowserServices(
   new URLSearchParams(window.location.search),

@@ -2,12 +2,18 @@ import { useStore } from 'zustand';
 import { HISTORY_NAMES } from '../sampleData/generateHistory';
 import { Section, StateSelect } from './controls';
 
+const AUDIO_EVENTS = {
+  'Call begins': 'interruptionBegan',
+  'Call ends': 'interruptionEnded',
+  'Unplug headphones': 'stopRequested',
+};
+
 function reinstallApp() {
   localStorage.clear();
   window.location.assign('/');
 }
 
-export const DeviceSection = ({ services: { appState, storage } }) => {
+export const DeviceSection = ({ services: { appState, sound, storage } }) => {
   const isLocked = useStore(appState.state, state => state.isLocked);
   return (
     <Section title="Phone">
@@ -22,6 +28,11 @@ export const DeviceSection = ({ services: { appState, storage } }) => {
           onClick={() => window.location.assign(`/?history=${name}`)}
         >
           Load {name} data
+        </button>
+      ))}
+      {Object.entries(AUDIO_EVENTS).map(([label, type]) => (
+        <button key={type} onClick={() => sound.emitEvent({ type })}>
+          {label}
         </button>
       ))}
       <StateSelect

@@ -8,6 +8,7 @@ import { createHaptics } from './haptics';
 import { createLinks } from './links';
 import { createNetwork } from './network';
 import { createNotifier } from './notifier';
+import { createSound } from './sound';
 import { createStorage } from './storage';
 import { createWidget } from './widget';
 
@@ -34,6 +35,7 @@ export function createStandIns({
     links: createLinks(),
     network: createNetwork(),
     notifier: createNotifier(deviceEntries, { appState, clock }),
+    sound: createSound(),
     splash: { hide() {} },
     storage: createStorage(appEntries),
     widget: createWidget(),

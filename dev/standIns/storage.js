@@ -25,9 +25,9 @@ export function createStorage(entries) {
       entries.delete(key);
     },
     clearAll() {
- countWrite('*');
- [...entries.keys()].forEach(key => entries.delete(key));
- },
+      countWrite('*');
+      [...entries.keys()].forEach(key => entries.delete(key));
+    },
     trim() {},
   };
 }

@@ -34,7 +34,7 @@ export const AppText = ({
   const isFixedSize = typeof size === 'number';
   return (
     <Text
-      className={`${SIZE_CLASSES[size] ?? ''} ${WEIGHT_CLASSES[weight]} ${className}`}
+      className={`min-w-0 ${SIZE_CLASSES[size] ?? ''} ${WEIGHT_CLASSES[weight]} ${className}`}
       maxFontSizeMultiplier={isFixedSize ? FIXED_SIZE_MAX_SCALE : MAX_SCALE}
       style={{ color, ...(isFixedSize && { fontSize: size }), ...style }}
       {...props}

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
 import { useRef } from 'react';
+import { View } from 'react-native';
 import { addOpacity, COLORS } from '../constants/theme';
 import { MutedText } from './AppText';
+import { Touchable } from './Touchable';
 
 const MIN_BAR_HEIGHT = 4;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -51,9 +52,10 @@ export const BarChart = ({
   };
 
   return (
-    <Pressable
+    <Touchable
+      pressedScale={1}
       role="slider"
-      aria-label={summary}
+      label={summary}
       aria-valuemin={0}
       aria-valuemax={bars.length - 1}
       aria-valuenow={selectedIndex}
@@ -90,6 +92,6 @@ export const BarChart = ({
         </View>
         <AxisLabels bars={bars} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 };

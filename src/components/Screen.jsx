@@ -68,7 +68,9 @@ export const Screen = ({
         {list ? (
           <FlatList {...scrollProps} {...list} />
         ) : (
-          <ScrollView {...scrollProps}>{children}</ScrollView>
+          <ScrollView tabIndex={0} {...scrollProps}>
+            {children}
+          </ScrollView>
         )}
         {footer && (
           <View

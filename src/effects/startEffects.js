@@ -5,6 +5,7 @@ import { startEntitlementEffect } from './entitlementEffect';
 import { startNetworkEffect } from './networkEffect';
 import { startNotificationPermissionEffect } from './notificationPermissionEffect';
 import { startReminderEffect } from './reminderEffect';
+import { startSoundEffect } from './soundEffect';
 import { startTimerNotificationEffect } from './timerNotificationEffect';
 import { startWidgetEffect } from './widgetEffect';
 
@@ -15,6 +16,7 @@ const EFFECT_STARTERS = [
   startTimerNotificationEffect,
   startReminderEffect,
   startWidgetEffect,
+  startSoundEffect,
   startCompletionHapticEffect,
   startNetworkEffect,
   startEntitlementEffect,

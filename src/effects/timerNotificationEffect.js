@@ -7,6 +7,9 @@ const ID_PREFIX = 'timer:';
 const END_ALERT_ID = `${ID_PREFIX}end`;
 const COUNTDOWN_ID = `${ID_PREFIX}countdown`;
 
+/** The system can deliver the alert just after the app has settled the block. */
+const DELIVERY_TIMEOUT_MS = 10000;
+
 function createEndAlert(timer) {
   const key = isBreak(timer) ? 'timer.breakAlert' : 'timer.focusAlert';
   const content = {
@@ -43,6 +46,16 @@ function listNotifications(timer, now) {
   return [];
 }
 
+/** Returns when the last block ended, or null if the timer has been used since. */
+function getLastEndTime(timer, now) {
+  if (timer.status === 'finished') {
+    return timer.idleSince;
+  }
+  return timer.status === 'running' && timer.endsAt <= now
+    ? timer.endsAt
+    : null;
+}
+
 /** Maintains the end alert and the lock-screen countdown. */
 export const startTimerNotificationEffect = app =>
   startNotificationSync(app, {
@@ -50,14 +63,12 @@ export const startTimerNotificationEffect = app =>
     tables: ['timer'],
     getPlan(now) {
       const timer = app.store.read('timer');
-      // The system can deliver the alert just after the app settles the block.
-      const hasEnded =
-        timer.status === 'finished' ||
-        (timer.status === 'running' && timer.endsAt <= now);
-      const isDueAlert = id => id === END_ALERT_ID && hasEnded;
+      const endedAt = getLastEndTime(timer, now);
+      const isDueAlert = id => id === END_ALERT_ID && endedAt !== null;
       return {
         notifications: listNotifications(timer, now),
-        canStayPending: isDueAlert,
+        canStayPending: id =>
+          isDueAlert(id) && now - endedAt < DELIVERY_TIMEOUT_MS,
         canStayDisplayed: isDueAlert,
       };
     },

@@ -11,6 +11,7 @@ import notifications from './en/notifications.json';
 import paywall from './en/paywall.json';
 import privacy from './en/privacy.json';
 import settings from './en/settings.json';
+import sound from './en/sound.json';
 import stats from './en/stats.json';
 import tags from './en/tags.json';
 import timer from './en/timer.json';
@@ -26,6 +27,7 @@ const translation = {
   paywall,
   privacy,
   settings,
+  sound,
   stats,
   tags,
   timer,

@@ -12,6 +12,8 @@ export const createRuntime = () =>
     isOnline: false,
     notificationPermission: null,
     consent: null,
+    soundInterruption: null,
+    draftSoundVolume: null,
     insightRequest: null,
     unreadableCount: 0,
 

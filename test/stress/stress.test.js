@@ -72,10 +72,13 @@ function expectNotificationsToMatchState(phone, ledger) {
 
 /** Returns whether the block that was running before an action has since been settled. */
 function hasBlockFinished(phone, previousTimer, previousNow) {
- const latestTime = Math.max(previousNow, phone.services.clock.getNow());
-  const isDue =
-    previousTimer.status === 'running' &&
-    previousTimer.endsAt <= latestTime;
+  const latestTime = Math.max(previousNow, phone.services.clock.getNow());
+  // After a clock setback whose correction failed to save, the stored endsAt is too late.
+  const deadline = Math.min(
+    previousTimer.endsAt,
+    previousNow + previousTimer.remainingMs,
+  );
+  const isDue = previousTimer.status === 'running' && deadline <= latestTime;
   return isDue && phone.readTable('timer').block?.id !== previousTimer.block.id;
 }
 

@@ -10,6 +10,7 @@ export const TEST_SERVICES = {
   views: {
     AdBanner: 'AdBanner',
     LinearGradient: 'LinearGradient',
+    Slider: 'Slider',
     TimePicker: 'TimePicker',
   },
 };

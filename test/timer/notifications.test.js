@@ -66,6 +66,16 @@ test('settling a block does not cancel an alert that the system delivers late', 
   ]);
 });
 
+test('an alert still pending a minute after its block is cancelled on return', async () => {
+  await runAction(startTimer);
+  const [endAlert] = phone.getPending();
+  notifier.state.setState({
+    pending: [{ ...endAlert, time: endAlert.time + 30 * MINUTE }],
+  });
+  await phone.suspendFor(26 * MINUTE);
+  expect(phone.getPending()).toEqual([]);
+});
+
 test('starting the break dismisses the previous alert', async () => {
   await runAction(startTimer);
   await phone.suspendFor(25 * MINUTE);

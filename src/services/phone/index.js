@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import BootSplash from 'react-native-bootsplash';
 import LinearGradient from 'react-native-linear-gradient';
 import { AdBanner } from './AdBanner';
@@ -12,6 +13,7 @@ import { links } from './links';
 import { locale } from './locale';
 import { network } from './network';
 import { notifier } from './notifier';
+import { sound } from './sound';
 import { storage } from './storage';
 import { TimePicker } from './TimePicker';
 import { widget } from './widget';
@@ -28,8 +30,9 @@ export const phoneServices = {
   locale,
   network,
   notifier,
+  sound,
   storage,
   widget,
   splash: { hide: () => BootSplash.hide() },
-  views: { AdBanner, LinearGradient, TimePicker },
+  views: { AdBanner, LinearGradient, Slider, TimePicker },
 };

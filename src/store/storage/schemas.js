@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { ACCENT_NAMES } from '../../constants/theme';
 import { DAILY_GOAL_RANGE, LONG_BREAK_INTERVALS } from '../../rules/settings';
+import { SOUND_IDS } from '../../rules/soundscapes';
 import { FOCUS_LENGTHS_MIN } from '../../rules/timer';
 
 const defineInteger = (min, max) =>
@@ -25,7 +26,7 @@ export const timerFieldsSchema = v.object({
   plannedMin: defineInteger(1, 60),
   focusCountInCycle: count,
   tagId: v.nullable(id),
-  soundId: v.nullable(id),
+  soundId: v.nullable(v.picklist(SOUND_IDS)),
   block: v.nullable(
     v.object({
       id,

@@ -16,6 +16,7 @@ import {
 } from '../../../store/timerActions';
 import { PHASE_ACCENTS } from '../../../constants/timerAccents';
 import { RoundControl } from './RoundControl';
+import { SoundButton } from './SoundButton';
 
 function getPrimaryControl(timer) {
   if (timer.status === 'running') {
@@ -83,7 +84,7 @@ export const TimerControls = ({ timer, size }) => {
         fillColor={primary.color}
         onPress={() => runWithHaptic(primary.action)}
       />
-      <View className="max-w-[104px] flex-1" />
+      <SoundButton timer={timer} size={size} />
     </View>
   );
 };
