@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/findChromium');
+const { PAGE_OPTIONS } = require('./test/e2e/driver');
 
 const BUILD_PORT = Number(process.env.E2E_PORT ?? 4173);
 const DEV_SERVER_PORT = BUILD_PORT + 1;
@@ -21,9 +22,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    ...PAGE_OPTIONS,
     actionTimeout: 20000,
   },
   projects: [

@@ -18,6 +18,9 @@ const services = createBrowserServices(
 
 // End-to-end tests and benchmarks drive the stand-ins through this handle.
 window.standIns = services;
+
+// Benchmarks expose gc(), so that launch is not charged for the sample data's garbage.
+window.gc?.();
 performance.mark('app-launch');
 
 createRoot(document.getElementById('app')).render(

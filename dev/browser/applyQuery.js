@@ -32,8 +32,8 @@ export function applyQuery(
   if (region !== null) {
     consent.state.setState({ region });
   }
-  const historyName = getOption(query, 'history', HISTORY_NAMES);
-  if (historyName !== null) {
+  const historyName = getOption(query, 'history', ['empty', ...HISTORY_NAMES]);
+  if (HISTORY_NAMES.includes(historyName)) {
     const seed = Number(query.get('seed') ?? 1);
     const tables = generateHistory(historyName, {
       now: clock.getNow(),

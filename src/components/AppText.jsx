@@ -7,7 +7,6 @@ const SIZE_CLASSES = {
   base: 'text-base',
   lg: 'text-lg',
   xl: 'text-xl',
-  title: 'text-2xl',
 };
 
 const WEIGHT_CLASSES = {

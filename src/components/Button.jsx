@@ -19,7 +19,6 @@ export const Button = ({
   icon,
   variant = 'primary',
   isBusy,
-  disabled,
   className = '',
   ...props
 }) => {
@@ -27,8 +26,8 @@ export const Button = ({
   return (
     <Touchable
       label={label}
-      aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      isBusy={isBusy}
+
       {...props}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-toast px-4 py-2 ${classes} ${className}`}
     >

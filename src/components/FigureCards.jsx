@@ -11,10 +11,10 @@ export const FigureCards = ({ figures }) => (
         accessible
         role="group"
         aria-label={`${label}: ${value}`}
-        className="grow rounded-card border border-border/50 bg-card px-3.5 py-3"
-        style={{ minWidth: `${90 / figures.length}%` }}
+        className="grow rounded-card border border-border/50 bg-card px-3 py-3"
+        style={{ minWidth: `${82 / figures.length}%` }}
       >
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-1.5">
           <Icon name={icon} size={16} color={color} />
           <AppText size="xl" weight="bold">
             {value}

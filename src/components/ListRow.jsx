@@ -39,7 +39,7 @@ export const ListRow = ({
   }
   return (
     <Touchable
-      aria-busy={isBusy}
+      isBusy={isBusy}
       pressedScale={0.98}
       onPress={onPress}
       className={ROW_CLASSES}

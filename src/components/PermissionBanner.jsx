@@ -23,12 +23,12 @@ export const PermissionBanner = ({ className = '' }) => {
     <Touchable
       role="link"
       onPress={openSettings}
-      className={`min-h-[52px] flex-row items-center gap-3 rounded-control bg-amber/10 px-4 py-1.5 ${className}`}
+      className={`min-h-[52px] flex-row items-center gap-3 rounded-control bg-amber/10 px-4 py-1 ${className}`}
     >
       <Icon name="bellOff" size={16} color={COLORS.amber} />
-      <AppText size="sm" className="flex-1">
+      <AppText size={14} className="flex-1">
         {t(`notifications.banner.${permission}`)}{' '}
-        <AppText size="sm" weight="bold" color={COLORS.amber}>
+        <AppText size={14} weight="bold" color={COLORS.amber}>
           {t('notifications.banner.action')}
         </AppText>
       </AppText>

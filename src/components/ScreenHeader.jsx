@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { AppText, MutedText } from './AppText';
 import { IconButton } from './IconButton';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 export const ScreenHeader = ({ kind, title, subtitle, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,7 +16,11 @@ export const ScreenHeader = ({ kind, title, subtitle, actions }) => {
         <IconButton label={t('common.back')} icon="back" onPress={goBack} />
       )}
       <View className="flex-1">
-        <AppText role="heading" size={24} weight="bold" numberOfLines={2}>
+        <AppText
+          role="heading"
+          size={title.length > MAX_LARGE_TITLE_LENGTH ? 17 : 24}
+          weight="bold"
+        >
           {title}
         </AppText>
         {subtitle && <MutedText size={14}>{subtitle}</MutedText>}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import { TAB_BAR_HEIGHT } from '../constants/layout';
 import { COLORS } from '../constants/theme';
@@ -11,6 +12,7 @@ import { useContentArea, useEdgeInsets } from './layoutHooks';
 import { useLiveRegion } from './useLiveRegion';
 
 const TAB_BAR_GAP = 10;
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 };
 
 const APPEARANCES = {
   success: {
@@ -73,10 +75,12 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export const ToastHost = () => {
   const insets = useEdgeInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + TAB_BAR_GAP}
     />
   );

@@ -9,6 +9,7 @@ export const Touchable = ({
   label,
   pressedScale = 0.97,
   disabled,
+  isBusy,
   style,
   ...props
 }) => {
@@ -18,14 +19,15 @@ export const Touchable = ({
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       delayPressIn={0}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={{
         ...style,
         ...(isPressed && pressedStyle),
-        ...(disabled && DISABLED_STYLE),
+        ...(disabled && !isBusy && DISABLED_STYLE),
       }}
       {...props}
     />

@@ -7,9 +7,6 @@ const waitForNextFrame = () =>
 export function useBusyAction(action) {
   const [isBusy, setIsBusy] = useState(false);
   const runAction = async () => {
-    if (isBusy) {
-      return;
-    }
     setIsBusy(true);
     try {
       await waitForNextFrame();

@@ -2,9 +2,11 @@
 import { listIndexes, sumBy } from '../utils/collections';
 
 function getLogCombinations(itemCount, chosenCount) {
-  return sumBy(listIndexes(chosenCount), index =>
-    Math.log((itemCount - index) / (index + 1)),
-  );
+  let logCount = 0;
+  for (let index = 0; index < chosenCount; index++) {
+    logCount += Math.log((itemCount - index) / (index + 1));
+  }
+  return logCount;
 }
 
 /** Sign test: the chance of at most `lowCount` in `totalCount` trials with even odds. */

@@ -54,7 +54,7 @@ export const StatsScreen = ({ navigation }) => {
       ) : (
         <EmptyState
           icon="chart"
-          title={t('stats.empty.title', { count: dayCount })}
+          title={t('stats.empty.title')}
           body={t('stats.empty.body')}
           actionLabel={t('stats.empty.action')}
           onAction={() => navigation.navigate('Timer')}
