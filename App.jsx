@@ -4,8 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { FailureToasts } from './src/components/FailureToasts';
-import { ToastHost } from './src/components/ToastHost';
+import { AppToasts } from './src/components/AppToasts';
 import { UnreadableDataSheet } from './src/components/UnreadableDataSheet';
 import { AppContext } from './src/context/appHooks';
 import { FormatProvider } from './src/context/FormatProvider';
@@ -20,8 +19,7 @@ export const App = ({ app }) => (
         <FormatProvider>
           <StatusBar barStyle="light-content" />
           <Navigation />
-          <ToastHost />
-          <FailureToasts />
+          <AppToasts />
           <UnreadableDataSheet />
         </FormatProvider>
       </SafeAreaProvider>

@@ -1,16 +1,18 @@
-import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 
-const VISIBLE_MS = 3500;
+const VISIBLE_MS = 4000;
 const LONG_VISIBLE_MS = 8000;
 
-// Deferred by one task, so that a sheet that is closing unmounts its toast host first.
-const showDeferred = options => setTimeout(() => Toast.show(options), 0);
+/** AppToasts shows the request after the next render, when a closing sheet has unmounted. */
+export const toastRequest = createStore(() => ({ options: null }));
+
+const requestToast = options => toastRequest.setState({ options });
 
 export const showToast = message =>
-  showDeferred({ type: 'success', text1: message, visibilityTime: VISIBLE_MS });
+  requestToast({ type: 'success', text1: message, visibilityTime: VISIBLE_MS });
 
 export const showErrorToast = message =>
-  showDeferred({
+  requestToast({
     type: 'error',
     text1: message,
     visibilityTime: LONG_VISIBLE_MS,
@@ -18,7 +20,7 @@ export const showErrorToast = message =>
 
 /** The toast disappears early if a store change makes `canUndo()` false. */
 export const showUndoToast = (message, { onUndo, canUndo }) =>
-  showDeferred({
+  requestToast({
     type: 'success',
     text1: message,
     visibilityTime: LONG_VISIBLE_MS,

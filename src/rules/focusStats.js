@@ -9,7 +9,7 @@ import {
   isGoalMet,
 } from './sessions';
 
-export const HOURS_IN_DAY = 24;
+const HOURS_IN_DAY = 24;
 
 /** Returns the focus blocks, stopped ones included, of the `dayCount` days that end at `today`. */
 export function listFocusBlocks(sessions, today, dayCount) {

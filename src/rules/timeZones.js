@@ -84,10 +84,11 @@ export function toEpochMs({ localDate, minuteOfDay }, timeZone) {
 
 export const toIsoTimestamp = epochMs => new Date(epochMs).toISOString();
 
+const padField = value => String(value).padStart(2, '0');
+
 /** Formats a count as two base-60 fields: minutes as HH:mm, or seconds as mm:ss. */
 export function toClockText(count) {
-  const fields = [Math.floor(count / 60), count % 60];
-  return fields.map(field => String(field).padStart(2, '0')).join(':');
+  return `${padField(Math.floor(count / 60))}:${padField(count % 60)}`;
 }
 
 /** Parses HH:mm. */

@@ -27,7 +27,7 @@ export const isBlockActive = timer => timer.block !== null;
 
 export const isBreak = timer => timer.phase !== 'focus';
 
-export const getPlannedMs = timer => timer.plannedMin * millisecondsInMinute;
+const getPlannedMs = timer => timer.plannedMin * millisecondsInMinute;
 
 /** While running, `timer.remainingMs` is the value at the last start or resume. */
 export function getRemainingMs(timer, now) {

@@ -26,7 +26,12 @@ async function callBilling(app, request) {
 }
 
 async function cacheEntitlement({ services, store }) {
+  const wasPro = store.read('entitlement').isPro;
   const entitlement = await services.billing.getEntitlement();
+  // A slow answer must not undo a purchase that completed while it was on its way.
+  if (!wasPro && store.read('entitlement').isPro) {
+    return store.read('entitlement');
+  }
   const lastCheckedAt = toIsoTimestamp(services.clock.getNow());
   store.commit({
     table: 'entitlement',

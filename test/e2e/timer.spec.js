@@ -150,3 +150,12 @@ test('an unreadable table is announced once', async ({ app }) => {
   await app.page.reload();
   await app.tapControl('Start');
 });
+
+test('dragging a sheet down closes it', async ({ app }) => {
+  await app.tapControl('Tag: No tag');
+  await app.findText('What are you working on?').hover();
+  await app.page.mouse.down();
+  await app.page.mouse.move(150, 830, { steps: 12 });
+  await app.page.mouse.up();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+});

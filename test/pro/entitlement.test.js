@@ -1,7 +1,9 @@
+import { waitForDelay } from '../../dev/standIns/delay';
 import {
   loadOffer,
   purchasePro,
   readTier,
+  refreshEntitlement,
   restorePurchases,
 } from '../../src/store/billingActions';
 import { DAY, launchPhone, SECOND } from '../support/testPhone';
@@ -68,4 +70,16 @@ test('a phone without purchases says so even when offline', async () => {
   phone.services.billing.state.setState({ storeStatus: 'unsupported' });
   await phone.setOnline(false);
   expect(await loadOffer(phone.app)).toEqual({ outcome: 'unsupported' });
+});
+
+test('a slow answer from before a purchase does not undo it', async () => {
+  const phone = await launchPhone();
+  const staleAnswer = { isPro: false, source: 'none', expiresAt: null };
+  jest
+    .spyOn(phone.services.billing, 'getEntitlement')
+    .mockImplementationOnce(() => waitForDelay(SECOND).then(() => staleAnswer));
+  refreshEntitlement(phone.app);
+  await purchasePro(phone.app);
+  await phone.advanceTime(SECOND);
+  expect(isPro(phone)).toBe(true);
 });

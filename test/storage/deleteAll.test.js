@@ -1,6 +1,7 @@
 import { readTier } from '../../src/store/billingActions';
 import { deleteAllData } from '../../src/store/dataActions';
 import { exportCsv } from '../../src/store/exportActions';
+import { selectSound } from '../../src/store/soundActions';
 import { startTimer } from '../../src/store/timerActions';
 import { DAY, MINUTE } from '../support/testPhone';
 import { getSharedFiles, launchWithHistory } from '../support/userData';
@@ -11,6 +12,7 @@ beforeEach(async () => {
   phone.appEntries.set('unreadable.tags.1', 'Private text');
   await phone.suspendFor(DAY);
   await exportCsv(phone.app);
+  selectSound(phone.app, 'ocean');
   startTimer(phone.app);
   await phone.flushEffects();
 });
@@ -28,6 +30,11 @@ describe('after Delete all data', () => {
 
   test('no notification is pending or displayed', () => {
     expect([...phone.getPending(), ...phone.getDisplayed()]).toEqual([]);
+  });
+
+  test('the timer and the sound have stopped', () => {
+    expect(phone.readTable('timer').status).toBe('idle');
+    expect(phone.services.sound.state.getState().request).toBeNull();
   });
 
   test('exported files are gone', () => {

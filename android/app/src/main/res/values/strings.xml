@@ -9,6 +9,6 @@
     <string name="widget_preview_title">Focus</string>
     <string name="widget_preview_goal_text">2 / 4</string>
     <string name="widget_preview_goal_label">blocks today</string>
-    <string name="widget_preview_habits_text">1 / 3</string>
+    <string name="widget_preview_habits_text">3</string>
     <string name="widget_preview_habits_label">habits done</string>
 </resources>
