@@ -9,7 +9,7 @@ const FILTER_WARM_UP_SEC = 0.5;
 export const toFrameCount = seconds => Math.round(seconds * SAMPLE_RATE);
 
 /** Evaluates `getSample(timeSec, index)` once for each frame, in order. */
-export function renderSignal(durationSec, getSample) {
+function renderSignal(durationSec, getSample) {
   const signal = new Float32Array(toFrameCount(durationSec));
   for (let index = 0; index < signal.length; index++) {
     signal[index] = getSample(index / SAMPLE_RATE, index);
