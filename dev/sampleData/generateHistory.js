@@ -138,5 +138,5 @@ export function generateHistory(name, { now, timeZone, seed = 1 }) {
 export const toStorageEntries = tables =>
   Object.entries(tables).map(([table, value]) => [
     table,
-    TABLES[table].create(value).serialize(),
+    TABLES[table].wrapValue(value).serialize(),
   ]);

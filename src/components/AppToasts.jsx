@@ -7,7 +7,10 @@ import { clearFailure } from '../store/runtimeActions';
 import { showErrorToast, toastRequest } from './showToast';
 import { ToastHost } from './ToastHost';
 
-/** Shows requested toasts and reported failures. A failure in the background waits for the foreground. */
+/**
+ * Shows requested toasts and reported failures. A failure in the background waits
+ * for the foreground.
+ */
 export const AppToasts = () => {
   const { t } = useTranslation();
   const app = useApp();

@@ -18,16 +18,16 @@ export function startNotificationPermissionEffect(app) {
   const { notifier } = app.services;
 
   async function refreshPermission() {
-    if (shouldPrompt(app)) {
+    const isPrompting = shouldPrompt(app);
+    if (isPrompting) {
       await notifier.requestPermission();
-      app.runtime.setState({
-        notificationPermission: await notifier.getPermission(),
-      });
+    }
+    app.runtime.setState({
+      notificationPermission: await notifier.getPermission(),
+    });
+    // Saved last: until the prompt is answered the permission reads as denied.
+    if (isPrompting) {
       updateSettings(app, { hasRequestedNotifications: true });
-    } else {
-      app.runtime.setState({
-        notificationPermission: await notifier.getPermission(),
-      });
     }
   }
 

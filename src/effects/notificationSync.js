@@ -46,7 +46,7 @@ export function startNotificationSync(app, { idPrefix, tables, getPlan }) {
     }
   }
 
-  async function reconcile() {
+  async function reconcileNotifications() {
     const { pendingIds, displayedIds } = await notifier.listIds();
     const plan = getPlan(clock.getNow());
     const scheduled = plan.notifications.filter(item => item.time !== null);
@@ -79,8 +79,9 @@ export function startNotificationSync(app, { idPrefix, tables, getPlan }) {
     }
   }
 
-  const { requestRun, waitUntilIdle } = createSerialRunner(reconcile, error =>
-    reportFailure(app, 'notifications', error),
+  const { requestRun, waitUntilIdle } = createSerialRunner(
+    reconcileNotifications,
+    error => reportFailure(app, 'notifications', error),
   );
   requestRun();
   return {

@@ -9,7 +9,10 @@ import { startSoundEffect } from './soundEffect';
 import { startTimerNotificationEffect } from './timerNotificationEffect';
 import { startWidgetEffect } from './widgetEffect';
 
-/** In dependency order. Each returns `{ stop }`, plus `waitUntilIdle` if a background task must wait for it. */
+/**
+ * In dependency order. Each returns `{ stop }`, plus `waitUntilIdle` if a
+ * background task must wait for it.
+ */
 const EFFECT_STARTERS = [
   startClockEffect,
   startNotificationPermissionEffect,

@@ -38,7 +38,10 @@ const getExpiryMs = ({ expiresAt }) =>
 export const isAwaitingRenewal = (entitlement, now) =>
   entitlement.isPro && now >= getExpiryMs(entitlement);
 
-/** A store that answers "expired" clears `isPro`, so the grace period applies only without an answer. */
+/**
+ * A store that answers "expired" clears `isPro`, so the grace period applies only
+ * without an answer.
+ */
 export function getTier(entitlement, now) {
   const isPro =
     entitlement.isPro && now < getExpiryMs(entitlement) + GRACE_PERIOD_MS;

@@ -28,8 +28,9 @@ export function createSoundPlayer({ audio, session, clock }) {
   let volume = 1;
 
   const emitEvent = event => listeners.forEach(listener => listener(event));
-  const { requestRun, waitUntilIdle } = createSerialRunner(reconcile, error =>
-    emitEvent({ type: 'failure', error }),
+  const { requestRun, waitUntilIdle } = createSerialRunner(
+    reconcilePlayback,
+    error => emitEvent({ type: 'failure', error }),
   );
 
   const getRemainingSec = ({ endsAt }) =>
@@ -127,7 +128,7 @@ export function createSoundPlayer({ audio, session, clock }) {
     }
   }
 
-  async function reconcile() {
+  async function reconcilePlayback() {
     if (pendingRequest !== null) {
       await processRequest(pendingRequest);
     } else if (isOutputInUse && voices.size === 0) {

@@ -9,7 +9,7 @@ export function createApp(services) {
   const runtime = createRuntime();
 
   function publishUnreadableCount() {
-    store.flush();
+    store.flushWrites();
     runtime.setState({ unreadableCount: store.getUnreadableCount() });
   }
 

@@ -1,4 +1,7 @@
-/** The browser applies classes as CSS. These tests cover the phone's path, which compiles them to styles. */
+/**
+ * The browser applies classes as CSS. These tests cover the phone's path, which
+ * compiles them to styles.
+ */
 import { execFileSync } from 'node:child_process';
 import { screen } from '@testing-library/react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';

@@ -1,4 +1,7 @@
-/** The fixtures are what format 1 wrote. Never regenerate them: every later version must open them. */
+/**
+ * The fixtures are what format 1 wrote. Never regenerate them: every later version
+ * must open them.
+ */
 import { restoreBackup } from '../../src/store/dataActions';
 import { readCurrentStreak } from '../../src/store/habitQueries';
 import backupFixture from '../fixtures/format-1/backup.json';

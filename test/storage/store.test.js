@@ -115,7 +115,7 @@ describe('a history table with one damaged day', () => {
     expect(
       store.readHistory('habitChecks').map(check => check.habitId),
     ).toEqual(['a', 'c']);
-    store.flush();
+    store.flushWrites();
     expect(entries.get('unreadable.habitChecks.1')).toBe(damagedText);
   });
 });

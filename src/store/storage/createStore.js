@@ -18,8 +18,8 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
   let hasJournal = false;
 
   /** Brings storage up to date with memory, and throws if a write fails. */
-  function flush() {
-    quarantine.flush();
+  function flushWrites() {
+    quarantine.saveCopies();
     for (const table of unsavedTables) {
       storage.set(table, contentsByTable.get(table).serialize());
       unsavedTables.delete(table);
@@ -43,8 +43,11 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
   function loadTable(table) {
     if (!contentsByTable.has(table)) {
       const text = storage.getString(table);
-      const { create, parse } = TABLES[table];
-      contentsByTable.set(table, text === undefined ? create() : parse(text));
+      const { wrapValue, parseText } = TABLES[table];
+      contentsByTable.set(
+        table,
+        text === undefined ? wrapValue() : parseText(text),
+      );
     }
     return contentsByTable.get(table);
   }
@@ -56,8 +59,8 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
     } catch {
       const text = storage.getString(table);
       const latestText = contentsByTable.get(table)?.serialize() ?? text;
-      quarantine.add(table, text);
-      contentsByTable.set(table, TABLES[table].recover(latestText));
+      quarantine.queueCopy(table, text);
+      contentsByTable.set(table, TABLES[table].recoverText(latestText));
       unsavedTables.add(table);
       onUnreadableValue();
       return query(contentsByTable.get(table));
@@ -66,7 +69,7 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
 
   const applyChange = ({ table, value, localDate, rows }) =>
     localDate === undefined
-      ? TABLES[table].create(value)
+      ? TABLES[table].wrapValue(value)
       : queryTable(table, contents => contents.replaceDay(localDate, rows));
 
   function stageChange(change) {
@@ -76,21 +79,21 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
 
   function writeChange(change) {
     const contents = applyChange(change);
-    flush();
+    flushWrites();
     storage.set(change.table, contents.serialize());
     contentsByTable.set(change.table, contents);
   }
 
   /** The journal write is the commit point: after a crash, the next launch replays it. */
   function writeJournaledChanges(changes) {
-    flush();
+    flushWrites();
     storage.set(
       JOURNAL_KEY,
       JSON.stringify({ version: FORMAT_VERSION, data: changes }),
     );
     hasJournal = true;
     changes.forEach(stageChange);
-    tryWrite(flush);
+    tryWrite(flushWrites);
   }
 
   function replayJournal() {
@@ -102,10 +105,10 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
     try {
       JSON.parse(text).data.forEach(stageChange);
     } catch {
-      quarantine.add(JOURNAL_KEY, text);
+      quarantine.queueCopy(JOURNAL_KEY, text);
       onUnreadableValue();
     }
-    tryWrite(flush);
+    tryWrite(flushWrites);
   }
 
   const notifyListeners = changes =>
@@ -135,7 +138,7 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
     contentsByTable.clear();
     unsavedTables.clear();
     stageChange({ table: keptTable, value: keptValue });
-    tryWrite(flush);
+    tryWrite(flushWrites);
     notifyListeners(Object.keys(TABLES).map(table => ({ table })));
     return true;
   }
@@ -155,7 +158,7 @@ export function createStore(storage, { onWriteError, onUnreadableValue }) {
     readHistory: (table, startDate = '') =>
       queryTable(table, contents => contents.readSince(startDate)),
     getUnreadableCount: quarantine.getCount,
-    flush: () => tryWrite(flush),
+    flushWrites: () => tryWrite(flushWrites),
     commit,
     clearAllExcept,
     subscribe,

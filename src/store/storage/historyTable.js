@@ -105,7 +105,7 @@ function createContents({ rowsSchema, days, text, unparsedEnd }) {
 export function defineHistoryTable(rowSchema) {
   const rowsSchema = v.array(rowSchema);
 
-  function create(rows = []) {
+  function wrapValue(rows = []) {
     const rowsByDate = groupBy(rows, row => row.localDate);
     const days = new Map();
     rowsByDate.forEach((dayRows, localDate) => {
@@ -114,7 +114,7 @@ export function defineHistoryTable(rowSchema) {
     return createContents({ rowsSchema, days, text: '', unparsedEnd: 0 });
   }
 
-  function parse(text) {
+  function parseText(text) {
     if (!text.startsWith(HEADER) || !text.endsWith(FOOTER)) {
       throw new SyntaxError('History table lacks its header or footer');
     }
@@ -123,7 +123,7 @@ export function defineHistoryTable(rowSchema) {
   }
 
   /** Returns the days of a damaged table that are still valid. */
-  function recover(text) {
+  function recoverText(text) {
     const rows = text.split(/,?\n/).flatMap(line => {
       try {
         return parseLineRows(line, rowsSchema);
@@ -131,8 +131,8 @@ export function defineHistoryTable(rowSchema) {
         return [];
       }
     });
-    return create(rows);
+    return wrapValue(rows);
   }
 
-  return { create, parse, recover };
+  return { wrapValue, parseText, recoverText };
 }

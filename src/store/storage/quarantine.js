@@ -7,8 +7,8 @@ export function createQuarantine(storage) {
   const listKeys = () =>
     storage.getAllKeys().filter(key => key.startsWith(KEY_PREFIX));
 
-  /** Queues a copy. The caller must `flush` before it overwrites `key`. */
-  function add(key, text) {
+  /** Queues a copy. The caller must `saveCopies` before it overwrites `key`. */
+  function queueCopy(key, text) {
     const isAlreadySaved = listKeys().some(
       copyKey => storage.getString(copyKey) === text,
     );
@@ -18,7 +18,7 @@ export function createQuarantine(storage) {
   }
 
   /** Writes the queued copies, and throws if a write fails. */
-  function flush() {
+  function saveCopies() {
     for (const [key, text] of unsavedTexts) {
       storage.set(`${KEY_PREFIX}${key}.${listKeys().length + 1}`, text);
       unsavedTexts.delete(key);
@@ -26,8 +26,8 @@ export function createQuarantine(storage) {
   }
 
   return {
-    add,
-    flush,
+    queueCopy,
+    saveCopies,
     discardUnsaved: () => unsavedTexts.clear(),
     getCount: () => listKeys().length + unsavedTexts.size,
   };

@@ -13,9 +13,9 @@ export function defineValueTable(schema, initialValue) {
     data: schema,
   });
   return {
-    create: (value = initialValue) => createContents(value),
-    parse: text =>
+    wrapValue: (value = initialValue) => createContents(value),
+    parseText: text =>
       createContents(v.parse(envelopeSchema, JSON.parse(text)).data),
-    recover: () => createContents(initialValue),
+    recoverText: () => createContents(initialValue),
   };
 }
