@@ -1,5 +1,4 @@
 import { createCheckIndexReader } from './checkIndex';
-import { syncClock } from './clockActions';
 import { createRuntime } from './createRuntime';
 import { reportFailure } from './runtimeActions';
 import { createStore } from './storage/createStore';
@@ -24,7 +23,6 @@ export function createApp(services) {
     runtime,
     readCheckIndex: createCheckIndexReader(store),
   };
-  syncClock(app);
   publishUnreadableCount();
   return app;
 }

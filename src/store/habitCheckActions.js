@@ -7,9 +7,7 @@ export const isHabitChecked = ({ store }, habitId, localDate) =>
     .readDay('habitChecks', localDate)
     .some(check => check.habitId === habitId);
 
-/** Returns false for a future date, an unknown habit or a failed write. */
-export function setHabitChecked(app, { habitId, localDate, isChecked }) {
-  const { now, today } = readClock(app);
+function saveCheck(app, { habitId, localDate, isChecked }, { now, today }) {
   if (localDate > today || !findRow(app.store.read('habits'), habitId)) {
     return false;
   }
@@ -22,14 +20,20 @@ export function setHabitChecked(app, { habitId, localDate, isChecked }) {
   return app.store.commit({ table: 'habitChecks', localDate, rows });
 }
 
-/** Handles a tap on a day. The default `localDate` is today at the moment of the tap. */
-export function toggleHabitCheck(
-  app,
-  habitId,
-  localDate = readClock(app).today,
-) {
+/** Returns false for a future date, an unknown habit or a failed write. */
+export const setHabitChecked = (app, check) =>
+  saveCheck(app, check, readClock(app));
+
+/** Handles a tap on a day. The default `tappedDate` is today at the moment of the tap. */
+export function toggleHabitCheck(app, habitId, tappedDate) {
+  const clockReading = readClock(app);
+  const localDate = tappedDate ?? clockReading.today;
   const isChecked = !isHabitChecked(app, habitId, localDate);
-  const isSaved = setHabitChecked(app, { habitId, localDate, isChecked });
+  const isSaved = saveCheck(
+    app,
+    { habitId, localDate, isChecked },
+    clockReading,
+  );
   if (isSaved) {
     app.services.haptics.trigger(isChecked ? 'success' : 'light');
   }

@@ -1,15 +1,14 @@
 import { getNextInterruption, isSoundDue } from '../rules/soundscapes';
 import { reportFailure } from './runtimeActions';
-import { commitTimer } from './sessionChanges';
 import { updateSettings } from './settingsActions';
+import { updateTimer } from './timerActions';
 
 export const clearSoundInterruption = app =>
   app.runtime.setState({ soundInterruption: null });
 
 /** A null `soundId` is Off. */
 export function selectSound(app, soundId) {
-  const timer = { ...app.store.read('timer'), soundId };
-  const isSaved = commitTimer(app.store, timer, null);
+  const isSaved = updateTimer(app, timer => ({ ...timer, soundId }));
   if (isSaved) {
     clearSoundInterruption(app);
   }

@@ -18,7 +18,7 @@ function getRuleContext({ store, runtime }) {
 }
 
 /** Settles first, so a tap on the deadline cannot pause or reset a finished block. */
-function updateTimer(app, applyRule) {
+export function updateTimer(app, applyRule) {
   if (!syncClock(app)) {
     return false;
   }

@@ -5,6 +5,7 @@ import { MutedText, SectionLabel } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { addOpacity, COLORS } from '../../../constants/theme';
 import { useApp, useRuntime, useSetting } from '../../../context/appHooks';
+import { useFormat } from '../../../context/FormatProvider';
 import {
   saveSoundVolume,
   setDraftSoundVolume,
@@ -16,6 +17,7 @@ const STEP_PERCENT = 5;
 export const SoundVolume = () => {
   const { t } = useTranslation();
   const app = useApp();
+  const { formatPercent } = useFormat();
   const { Slider } = app.services.views;
   const isDragging = useRef(false);
   const savedVolume = useSetting('soundVolume');
@@ -47,7 +49,7 @@ export const SoundVolume = () => {
       <View className="flex-row items-center justify-between">
         <SectionLabel>{t('sound.volume')}</SectionLabel>
         <MutedText weight="medium" color={COLORS.secondary}>
-          {t('sound.volumePercent', { percent })}
+          {formatPercent(percent)}
         </MutedText>
       </View>
       <View className="flex-row items-center gap-3">
