@@ -108,7 +108,7 @@ export const Sheet = props => (
         <Pressable
           aria-hidden
           tabIndex={-1}
-          className="absolute inset-0 bg-black/60"
+          className="absolute inset-0 bg-black/60 web:outline-none"
           onPress={props.onClose}
         />
         <SheetPanel {...props} />

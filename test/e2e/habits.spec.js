@@ -98,3 +98,13 @@ test('deleting the last habit returns to the empty state', async ({ app }) => {
   await app.tapControl('Delete');
   await expect(app.findText('No habits yet — add your first')).toBeVisible();
 });
+
+test('the rate chart of a new habit appears with its first check', async ({
+  app,
+}) => {
+  await app.addHabit('Read');
+  await openHabit(app, 'Read');
+  await expect(app.findText(/^Check off a scheduled day/)).toBeVisible();
+  await app.tapControl(/Thursday,? 7 January/, 'checkbox');
+  await expect(app.findText('Up to Thu · 100%')).toBeVisible();
+});

@@ -43,6 +43,27 @@ const TOURS = {
     await inspect('empty tags');
   },
 
+  async newHabitAndFailures(app, inspect) {
+    await app.openApp('?network=offline');
+    await app.page.evaluate(() => localStorage.setItem('ripen:tags', '{'));
+    await app.page.reload();
+    await app.page.getByRole('dialog').waitFor();
+    await inspect('unreadable data sheet');
+    await tapControls(app, 'OK', ['Habits', 'tab']);
+    await app.addHabit(LONG_HABIT_NAME);
+    await app.tapControl(/^Read twenty/);
+    await inspect('new habit detail');
+    await app.tapControl('Year', 'radio');
+    await app.findControl('Try again').waitFor();
+    await inspect('offline paywall');
+    await tapControls(app, 'Close', 'Edit habit', 'Delete habit');
+    await inspect('delete habit sheet');
+    await tapControls(app, 'Delete', 'Settings');
+    await app.pickBackupFile('package.json');
+    await app.page.getByRole('dialog').waitFor();
+    await inspect('refused backup sheet');
+  },
+
   async timerAndStats(app, inspect) {
     await app.openApp('?history=demo&plan=pro');
     await app.setStandInState('notifier', { permission: 'denied' });

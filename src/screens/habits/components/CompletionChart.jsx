@@ -1,5 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
+import { MutedText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { ChartCard } from '../../../components/ChartCard';
 import { ACCENTS } from '../../../constants/theme';
 import { useFormat } from '../../../context/FormatProvider';
@@ -51,10 +53,18 @@ export const CompletionChart = ({ habitDays, color }) => {
       text: `${name} · ${formatRate(completion)}`,
     };
   });
+  const totalCompletion = getHabitCompletion(habitDays);
+  if (totalCompletion.totalCount === 0) {
+    return (
+      <Card title={t('habits.detail.rate')}>
+        <MutedText>{t('habits.detail.rateEmpty')}</MutedText>
+      </Card>
+    );
+  }
   return (
     <ChartCard
       title={t('habits.detail.rate')}
-      summary={t('habits.detail.rateSummary', getHabitCompletion(habitDays))}
+      summary={t('habits.detail.rateSummary', totalCompletion)}
       bars={bars}
       getBarText={index => bars[index].text}
       maxValue={100}
